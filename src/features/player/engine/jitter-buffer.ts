@@ -1,0 +1,205 @@
+/**
+ * Keeps the sink's queue at the target depth without changing the samples.
+ *
+ * Each packet is written on arrival, so the queue is in native code and no timer is needed. Depth
+ * is the queue length at a packet's arrival. A network stall only drains the queue, and the burst
+ * that follows refills it. The audio is altered in three cases:
+ *
+ * - Underrun: the sink has faded out. Frames whose playout time has passed are discarded, and the
+ *   rest fade in at their original playout time, so delay never accumulates.
+ * - Resync: the depth is far from the target. Fade out, drop or pad to the target, fade in.
+ * - Clock drift: see `DriftCorrector`.
+ */
+import type { AudioSink, StereoFrames } from '@/services/audio-sink';
+
+import type { AudioPacket } from '../protocol/packet-format';
+import { DriftCorrector } from './drift-corrector';
+import { Fade } from './fade';
+import { clampSamples, convertMsToFrames, createSilence, FADE_MS, sliceFrames } from './frames';
+import { isSilentPacket } from './levels';
+
+/** After an underrun, the first frame kept is due this far ahead: one block of the output. */
+const RECOVERY_LEAD_MS = 10;
+/** After an underrun, progress is checked each time this much audio has been received. */
+const RECOVERY_CHECK_INTERVAL_MS = 100;
+/** Drift correction would take minutes to remove a larger depth error. */
+const RESYNC_THRESHOLD_MS = 100;
+
+interface Recovery {
+  discardedFrameCount: number;
+  /** `discardedFrameCount` and the lead at the last progress check. */
+  checkpoint: { discardedFrameCount: number; leadFrameCount: number };
+}
+
+type Phase =
+  | { name: 'starting' | 'playing' | 'fading_out' | 'resyncing' }
+  | { name: 'recovering'; recovery: Recovery };
+
+interface JitterBufferOptions {
+  sink: Pick<AudioSink, 'write' | 'getDepthFrameCount'>;
+  sampleRate: number;
+  targetDepthMs: number;
+  /** For a stream that resumes in the middle of the audio, where an abrupt start would click. */
+  shouldFadeIn: boolean;
+  onDropout(): void;
+}
+
+export class JitterBuffer {
+  private phase: Phase;
+  private targetFrameCount: number;
+  private fade: Fade;
+  private drift: DriftCorrector;
+  /** False while the sender is paused, and until the queue has refilled after an underrun. */
+  private isUnderrunAudible = false;
+
+  constructor(private readonly options: JitterBufferOptions) {
+    this.phase = { name: options.shouldFadeIn ? 'resyncing' : 'starting' };
+    this.targetFrameCount = this.countFrames(options.targetDepthMs);
+    this.fade = new Fade(this.countFrames(FADE_MS));
+    this.drift = new DriftCorrector(options.sampleRate);
+  }
+
+  setTargetDepthMs(targetDepthMs: number): void {
+    const targetFrameCount = this.countFrames(targetDepthMs);
+    if (targetFrameCount === this.targetFrameCount) return;
+    this.targetFrameCount = targetFrameCount;
+    if (this.phase.name === 'playing') this.phase = { name: 'fading_out' };
+    if (this.phase.name === 'recovering') this.phase = { name: 'resyncing' };
+  }
+
+  /** May modify the samples of `packet`. Returns whether the packet's end was queued. */
+  writePacket(packet: AudioPacket): boolean {
+    if (packet.left.length === 0) {
+      this.isUnderrunAudible = false;
+      return false;
+    }
+    clampSamples(packet.left);
+    clampSamples(packet.right);
+
+    const depthFrameCount = this.options.sink.getDepthFrameCount();
+    this.updatePhase(packet, depthFrameCount);
+    const { phase } = this;
+    switch (phase.name) {
+      case 'starting':
+        this.startPlayback(packet, depthFrameCount);
+        break;
+      case 'playing':
+        this.continuePlayback(packet, depthFrameCount);
+        break;
+      case 'fading_out':
+        this.writeFadeOut(packet);
+        break;
+      case 'resyncing':
+        this.resyncToTarget(packet, depthFrameCount);
+        break;
+      case 'recovering':
+        this.recoverFromUnderrun(packet, depthFrameCount, phase.recovery);
+        break;
+    }
+    return this.phase.name === 'playing';
+  }
+
+  private updatePhase(packet: AudioPacket, depthFrameCount: number): void {
+    const isWriting = this.phase.name === 'playing' || this.phase.name === 'fading_out';
+    if (packet.isDiscontinuity) {
+      this.phase = { name: 'starting' };
+    } else if (isWriting && depthFrameCount < this.countFrames(FADE_MS)) {
+      if (this.isUnderrunAudible) this.options.onDropout();
+      this.isUnderrunAudible = false;
+      const checkpoint = { discardedFrameCount: 0, leadFrameCount: depthFrameCount };
+      this.phase = { name: 'recovering', recovery: { discardedFrameCount: 0, checkpoint } };
+    } else if (isWriting && this.isFarFromTarget(depthFrameCount)) {
+      this.phase = { name: 'fading_out' };
+    }
+  }
+
+  /** A momentarily low depth is a stall, so a deficit is judged by the window's maximum. */
+  private isFarFromTarget(depthFrameCount: number): boolean {
+    const thresholdFrameCount = this.countFrames(RESYNC_THRESHOLD_MS);
+    return (
+      depthFrameCount - this.targetFrameCount > thresholdFrameCount ||
+      this.drift.depthErrorFrameCount < -thresholdFrameCount
+    );
+  }
+
+  /** Starts at unity gain, so that the first transient is intact. */
+  private startPlayback(packet: AudioPacket, depthFrameCount: number): void {
+    this.fade = new Fade(this.countFrames(FADE_MS));
+    this.drift = new DriftCorrector(this.options.sampleRate);
+    this.isUnderrunAudible = !isSilentPacket(packet);
+    this.padQueue(depthFrameCount, this.targetFrameCount);
+    this.writeAudio(packet);
+  }
+
+  private continuePlayback(packet: AudioPacket, depthFrameCount: number): void {
+    const isSilent = isSilentPacket(packet);
+    const hasRefilled = depthFrameCount > this.countFrames(2 * RECOVERY_LEAD_MS);
+    if (isSilent) this.isUnderrunAudible = false;
+    else if (hasRefilled) this.isUnderrunAudible = true;
+
+    this.drift.recordDepthError(depthFrameCount - this.targetFrameCount, packet.left.length);
+    this.writeAudio(this.drift.correctFrames(packet, isSilent));
+  }
+
+  private writeFadeOut(packet: AudioPacket): void {
+    this.options.sink.write(this.fade.applyFadeOut(packet));
+    if (this.fade.isSilent) this.phase = { name: 'resyncing' };
+  }
+
+  private resyncToTarget(packet: AudioPacket, depthFrameCount: number): void {
+    const excessFrameCount = Math.max(0, depthFrameCount - this.targetFrameCount);
+    if (excessFrameCount >= packet.left.length) return;
+    this.drift = new DriftCorrector(this.options.sampleRate);
+    this.padQueue(depthFrameCount, this.targetFrameCount);
+    this.writeFadeIn(sliceFrames(packet, excessFrameCount));
+  }
+
+  /**
+   * The drift window stays valid across a recovery, because the playout time of every frame is
+   * unchanged. Resetting it would let frequent underruns postpone a needed resync forever.
+   */
+  private recoverFromUnderrun(
+    packet: AudioPacket,
+    depthFrameCount: number,
+    recovery: Recovery,
+  ): void {
+    // The time until the packet's first frame is due. Negative if that frame is late.
+    const leadFrameCount = depthFrameCount + recovery.discardedFrameCount;
+    const lateFrameCount = Math.max(0, this.countFrames(RECOVERY_LEAD_MS) - leadFrameCount);
+    if (lateFrameCount < packet.left.length) {
+      this.padQueue(depthFrameCount, leadFrameCount + lateFrameCount);
+      return this.writeFadeIn(sliceFrames(packet, lateFrameCount));
+    }
+
+    const { checkpoint, discardedFrameCount } = recovery;
+    const uncheckedFrameCount = discardedFrameCount - checkpoint.discardedFrameCount;
+    if (uncheckedFrameCount >= this.countFrames(RECOVERY_CHECK_INTERVAL_MS)) {
+      // Without a burst the lead does not grow: the sender fell behind and has no backlog.
+      const isSenderBehind = leadFrameCount <= checkpoint.leadFrameCount;
+      if (isSenderBehind) return this.resyncToTarget(packet, depthFrameCount);
+      recovery.checkpoint = { discardedFrameCount, leadFrameCount };
+    }
+    recovery.discardedFrameCount += packet.left.length;
+  }
+
+  /** Writes silence until the queue holds `paddedFrameCount` frames. */
+  private padQueue(depthFrameCount: number, paddedFrameCount: number): void {
+    const missingFrameCount = paddedFrameCount - Math.max(0, depthFrameCount);
+    if (missingFrameCount > 0) this.options.sink.write(createSilence(missingFrameCount));
+  }
+
+  private writeFadeIn(frames: StereoFrames): void {
+    this.fade.setSilent();
+    this.writeAudio(frames);
+  }
+
+  private writeAudio(frames: StereoFrames): void {
+    this.phase = { name: 'playing' };
+    this.fade.applyFadeIn(frames);
+    this.options.sink.write(frames);
+  }
+
+  private countFrames(durationMs: number): number {
+    return convertMsToFrames(durationMs, this.options.sampleRate);
+  }
+}

@@ -1,0 +1,9 @@
+import type { Unsubscribe } from './emitter';
+
+/** On iOS the app is `inactive` while a system prompt covers it. */
+export type AppLifecycleState = 'active' | 'inactive' | 'background';
+
+export interface AppStateMonitor {
+  getState(): AppLifecycleState;
+  subscribe(listener: (state: AppLifecycleState) => void): Unsubscribe;
+}

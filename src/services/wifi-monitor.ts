@@ -1,0 +1,8 @@
+import type { Unsubscribe } from './emitter';
+
+export interface WifiMonitor {
+  /** Queries the system, never a cache. */
+  checkIsOnWifi(): Promise<boolean>;
+  /** Calls `listener` when the phone joins or leaves Wi-Fi. */
+  subscribe(listener: (isOnWifi: boolean) => void): Unsubscribe;
+}
