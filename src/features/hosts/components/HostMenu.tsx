@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Menu } from 'react-native-paper';
+
+import { colors, radii, shadows, sizes, spacing } from '@/theme/tokens';
+import { Icon } from '@/ui/Icon';
+
+/** Window coordinates. */
+export interface MenuAnchor {
+  x: number;
+  y: number;
+}
+
+interface HostMenuProps {
+  anchor: MenuAnchor;
+  onRename(): void;
+  onForget(): void;
+  onDismiss(): void;
+}
+
+export function HostMenu({ anchor, onRename, onForget, onDismiss }: HostMenuProps): ReactElement {
+  return (
+    <Menu visible anchor={anchor} contentStyle={styles.menu} onDismiss={onDismiss}>
+      <Menu.Item
+        title="Rename"
+        leadingIcon="create-outline"
+        onPress={() => {
+          onDismiss();
+          onRename();
+        }}
+      />
+      <Menu.Item
+        title="Forget"
+        leadingIcon={({ size }) => <Icon name="trash-outline" color="error" size={size} />}
+        titleStyle={styles.destructiveTitle}
+        onPress={onForget}
+      />
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    minWidth: 176,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.field,
+    borderWidth: sizes.border,
+    borderColor: colors.outlineStrong,
+    boxShadow: shadows.floating,
+  },
+  destructiveTitle: { color: colors.error },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatAddress } from '@/features/pairing/address';
+import { sizes, spacing } from '@/theme/tokens';
+import { AppText } from '@/ui/AppText';
+import { IconTile } from '@/ui/IconTile';
+
+import type { Host } from '../hosts-slice';
+
+export interface HostSummaryProps {
+  host: Host;
+  statusText: string;
+  isConnected: boolean;
+}
+
+export function HostSummary({ host, statusText, isConnected }: HostSummaryProps): ReactElement {
+  return (
+    <View style={styles.summary}>
+      <IconTile icon="desktop-outline" size={sizes.touchTarget} isAccented={isConnected} />
+      <View style={styles.text}>
+        <View style={styles.nameLine}>
+          <AppText variant="heading" numberOfLines={2} style={styles.name}>
+            {host.name}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={isConnected ? 'primary' : 'onSurfaceVariant'}
+            isFixedWidth
+          >
+            {statusText}
+          </AppText>
+        </View>
+        <AppText variant="monoCaption" color="onSurfaceMuted" isFixedWidth>
+          {formatAddress(host)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+  nameLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  name: { flex: 1 },
+});

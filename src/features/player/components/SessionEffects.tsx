@@ -1,0 +1,27 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+
+import { useAppSelector } from '@/store/hooks';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+import { selectStateSummary } from '../selectors';
+
+/** Development builds hold the default tag. */
+const KEEP_AWAKE_TAG = 'foldback-playback';
+
+function WakeLock(): null {
+  // Releasing the lock rejects on Android if the activity has already been destroyed.
+  useKeepAwake(KEEP_AWAKE_TAG, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Announces state changes and keeps the screen awake, whichever screen is open. */
+export function SessionEffects(): ReactElement | null {
+  const hasTarget = useAppSelector(({ session }) => session.target !== null);
+  const summary = useAppSelector(selectStateSummary);
+  const shouldKeepAwake = useAppSelector(
+    ({ preferences, session }) => preferences.keepAwake && session.state === 'playing',
+  );
+  useAnnouncement(hasTarget ? summary : null);
+  return shouldKeepAwake ? <WakeLock /> : null;
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { type ColorName, colors, maxFontScales, typography } from '@/theme/tokens';
+
+interface AppTextProps extends TextProps {
+  variant: keyof typeof typography;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** The container cannot grow with the system font size, so scaling is limited. */
+  isFixedWidth?: boolean;
+}
+
+export function AppText({
+  variant,
+  color = 'onSurface',
+  isCentered,
+  isFixedWidth,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={isFixedWidth ? maxFontScales.fixedWidth : maxFontScales.wrapping}
+      style={[typography[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});
