@@ -17,23 +17,16 @@ import { DriftCorrector } from './drift-corrector';
 import { Fade } from './fade';
 import { clampSamples, convertMsToFrames, createSilence, FADE_MS, sliceFrames } from './frames';
 import { isSilentPacket } from './levels';
+import { UnderrunRecovery } from './underrun-recovery';
 
 /** After an underrun, the first frame kept is due this far ahead: one block of the output. */
 const RECOVERY_LEAD_MS = 10;
-/** After an underrun, progress is checked each time this much audio has been received. */
-const RECOVERY_CHECK_INTERVAL_MS = 100;
 /** Drift correction would take minutes to remove a larger depth error. */
 const RESYNC_THRESHOLD_MS = 100;
 
-interface Recovery {
-  discardedFrameCount: number;
-  /** `discardedFrameCount` and the lead at the last progress check. */
-  checkpoint: { discardedFrameCount: number; leadFrameCount: number };
-}
-
 type Phase =
   | { name: 'starting' | 'playing' | 'fading_out' | 'resyncing' }
-  | { name: 'recovering'; recovery: Recovery };
+  | { name: 'recovering'; recovery: UnderrunRecovery };
 
 interface JitterBufferOptions {
   sink: Pick<AudioSink, 'write' | 'getDepthFrameCount'>;
@@ -106,8 +99,7 @@ export class JitterBuffer {
     } else if (isWriting && depthFrameCount < this.countFrames(FADE_MS)) {
       if (this.isUnderrunAudible) this.options.onDropout();
       this.isUnderrunAudible = false;
-      const checkpoint = { discardedFrameCount: 0, leadFrameCount: depthFrameCount };
-      this.phase = { name: 'recovering', recovery: { discardedFrameCount: 0, checkpoint } };
+      this.phase = { name: 'recovering', recovery: new UnderrunRecovery(this.options.sampleRate) };
     } else if (isWriting && this.isFarFromTarget(depthFrameCount)) {
       this.phase = { name: 'fading_out' };
     }
@@ -161,25 +153,17 @@ export class JitterBuffer {
   private recoverFromUnderrun(
     packet: AudioPacket,
     depthFrameCount: number,
-    recovery: Recovery,
+    recovery: UnderrunRecovery,
   ): void {
-    // The time until the packet's first frame is due. Negative if that frame is late.
-    const leadFrameCount = depthFrameCount + recovery.discardedFrameCount;
+    const leadFrameCount = recovery.getLeadFrameCount(depthFrameCount);
     const lateFrameCount = Math.max(0, this.countFrames(RECOVERY_LEAD_MS) - leadFrameCount);
     if (lateFrameCount < packet.left.length) {
       this.padQueue(depthFrameCount, leadFrameCount + lateFrameCount);
-      return this.writeFadeIn(sliceFrames(packet, lateFrameCount));
+      this.writeFadeIn(sliceFrames(packet, lateFrameCount));
+    } else {
+      recovery.recordLatePacket(leadFrameCount, packet.left.length);
+      if (recovery.isSenderBehind) this.resyncToTarget(packet, depthFrameCount);
     }
-
-    const { checkpoint, discardedFrameCount } = recovery;
-    const uncheckedFrameCount = discardedFrameCount - checkpoint.discardedFrameCount;
-    if (uncheckedFrameCount >= this.countFrames(RECOVERY_CHECK_INTERVAL_MS)) {
-      // Without a burst the lead does not grow: the sender fell behind and has no backlog.
-      const isSenderBehind = leadFrameCount <= checkpoint.leadFrameCount;
-      if (isSenderBehind) return this.resyncToTarget(packet, depthFrameCount);
-      recovery.checkpoint = { discardedFrameCount, leadFrameCount };
-    }
-    recovery.discardedFrameCount += packet.left.length;
   }
 
   /** Writes silence until the queue holds `paddedFrameCount` frames. */
