@@ -60,7 +60,8 @@ export const previewCamera: QrCamera = {
 const styles = StyleSheet.create({
   scene: { position: 'absolute', inset: 0, alignItems: 'center', backgroundColor: '#39424F' },
   code: {
-    top: '32%',
+    top: '42%',
+    marginTop: -82,
     height: '20%',
     aspectRatio: 1,
     overflow: 'hidden',

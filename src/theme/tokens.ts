@@ -6,6 +6,7 @@ export const colors = {
   surfaceRaised: '#1A212D',
   outline: '#FFFFFF14',
   outlineStrong: '#FFFFFF29',
+  track: '#3A4454',
   scrim: '#05070AB8',
   onSurface: '#F4F7FA',
   onSurfaceVariant: '#A6B1BF',

@@ -19,5 +19,5 @@ export function CenteredMessage({ title, body }: { title: string; body: string }
 }
 
 const styles = StyleSheet.create({
-  message: { gap: spacing.xs },
+  message: { gap: spacing.xs, paddingHorizontal: spacing.xl },
 });

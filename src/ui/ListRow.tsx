@@ -74,7 +74,7 @@ export function NavigationRow(props: ActionRowProps): ReactElement {
   return (
     <ActionRow
       {...props}
-      accessory={<Icon name="chevron-forward" color="onSurfaceMuted" size={18} />}
+      accessory={<Icon name="chevron-forward" color="onSurfaceMuted" size={16} />}
     />
   );
 }

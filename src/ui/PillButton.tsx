@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
   button: { borderRadius: radii.round, borderWidth: sizes.border, borderColor: colors.outline },
   content: { minHeight: sizes.button - 2 * sizes.border },
   label: { marginHorizontal: spacing.md },
-  labelAfterIcon: { marginLeft: spacing.xxl },
+  // Paper's icon has a left margin of 16 and a right margin of −16.
+  labelAfterIcon: { marginLeft: spacing.xxl, marginRight: spacing.lg },
 });

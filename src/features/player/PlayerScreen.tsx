@@ -60,6 +60,6 @@ export function PlayerScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-  compactContent: { gap: spacing.sm, paddingTop: 0 },
+  content: { gap: spacing.lg, paddingTop: 0, paddingBottom: spacing.xxl },
+  compactContent: { gap: spacing.sm, paddingBottom: 0 },
 });

@@ -2,6 +2,8 @@ import type { SessionError } from './session-slice';
 
 interface FailureText {
   message: string;
+  /** Fits on one line of the session bar. */
+  summary: string;
   /** One to three things for the user to check. */
   suggestions: string[];
 }
@@ -9,14 +11,17 @@ interface FailureText {
 export const FAILURE_TEXTS: Record<SessionError, FailureText> = {
   no_wifi: {
     message: 'Connect to the same Wi-Fi as your computer.',
-    suggestions: ['Turn on Wi-Fi on this phone.', 'Join your main network, not a guest one.'],
+    summary: 'Not on Wi-Fi',
+    suggestions: ['Turn on Wi-Fi on this phone.', 'Avoid guest networks.'],
   },
   perm_denied: {
     message: 'Local network access is off',
-    suggestions: ['In Settings, turn on Local Network.', 'Come back, and Foldback tries again.'],
+    summary: 'No network access',
+    suggestions: ['In Settings, turn on Local Network.', 'Foldback retries when you return.'],
   },
   unreachable: {
     message: "Can't reach your computer",
+    summary: 'Not reachable',
     suggestions: [
       'Check that the plugin is on the master bus.',
       'Use the same Wi-Fi, not a guest network.',
@@ -25,21 +30,24 @@ export const FAILURE_TEXTS: Record<SessionError, FailureText> = {
   },
   timeout: {
     message: "Your computer didn't answer",
+    summary: 'No answer',
     suggestions: [
-      'Wake the Mac and use the same Wi-Fi.',
+      'Check that the Mac is awake and on the same network.',
       'Turn off any VPN on both devices.',
       'If its address changed, scan the code again.',
     ],
   },
   refused: {
     message: 'Scan the current code again.',
+    summary: 'Needs a new scan',
     suggestions: [
-      'Open the plugin window to see the code.',
+      'The plugin window shows it.',
       'With that window open, typing the address again works too.',
     ],
   },
   bad_version: {
     message: 'Update the app or the plugin.',
+    summary: 'Needs an update',
     suggestions: ['Install the latest version of both.', 'Reload the plugin on the master bus.'],
   },
 };

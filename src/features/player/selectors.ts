@@ -36,8 +36,15 @@ export function selectStateHint({ session }: RootState): string | null {
   }
 }
 
-/** The state in one line, for the session bar and for screen readers. */
+/** The state in a few words, for the session bar. */
 export function selectStateSummary({ session }: RootState): string {
+  if (session.error) return FAILURE_TEXTS[session.error].summary;
+  return session.isInterrupted ? 'Paused' : STATE_APPEARANCES[session.state].label;
+}
+
+/** What a screen reader says when the state changes. Null before the first session. */
+export function selectStateAnnouncement({ session }: RootState): string | null {
+  if (!session.target) return null;
   if (session.error) return FAILURE_TEXTS[session.error].message;
   return session.isInterrupted ? INTERRUPTION_HINT : STATE_APPEARANCES[session.state].label;
 }

@@ -5,22 +5,25 @@ import { Menu } from 'react-native-paper';
 import { colors, radii, shadows, sizes, spacing } from '@/theme/tokens';
 import { Icon } from '@/ui/Icon';
 
-/** Window coordinates. */
-export interface MenuAnchor {
-  x: number;
-  y: number;
-}
+/** Aligns the menu with the host's name. At the touch point it could overflow a narrow screen. */
+const ANCHOR_X = 92;
 
 interface HostMenuProps {
-  anchor: MenuAnchor;
+  /** The window coordinate of the touch. */
+  anchorY: number;
   onRename(): void;
   onForget(): void;
   onDismiss(): void;
 }
 
-export function HostMenu({ anchor, onRename, onForget, onDismiss }: HostMenuProps): ReactElement {
+export function HostMenu({ anchorY, onRename, onForget, onDismiss }: HostMenuProps): ReactElement {
   return (
-    <Menu visible anchor={anchor} contentStyle={styles.menu} onDismiss={onDismiss}>
+    <Menu
+      visible
+      anchor={{ x: ANCHOR_X, y: anchorY + spacing.xxl }}
+      contentStyle={styles.menu}
+      onDismiss={onDismiss}
+    >
       <Menu.Item
         title="Rename"
         leadingIcon="create-outline"

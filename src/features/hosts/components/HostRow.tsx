@@ -9,7 +9,7 @@ import { AppText } from '@/ui/AppText';
 import { Icon } from '@/ui/Icon';
 import { ScalePressable } from '@/ui/ScalePressable';
 
-import { HostMenu, type MenuAnchor } from './HostMenu';
+import { HostMenu } from './HostMenu';
 import { HostSummary, type HostSummaryProps } from './HostSummary';
 
 const ACCESSIBILITY_ACTIONS = [
@@ -32,19 +32,18 @@ export function HostRow({
   onRename,
   onForget,
 }: HostRowProps): ReactElement {
-  const [menuAnchor, setMenuAnchor] = useState<MenuAnchor | null>(null);
+  const [menuAnchorY, setMenuAnchorY] = useState<number | null>(null);
   // True from the start of a swipe until the row has closed again.
   const [isSwiped, setIsSwiped] = useState(false);
 
   function openMenu({ nativeEvent }: GestureResponderEvent): void {
     void impactAsync(ImpactFeedbackStyle.Medium);
-    setMenuAnchor({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+    setMenuAnchorY(nativeEvent.pageY);
   }
 
   return (
     <>
       <ReanimatedSwipeable
-        testID={`host-swipeable-${host.id}`}
         overshootRight={false}
         onSwipeableOpenStartDrag={() => setIsSwiped(true)}
         onSwipeableClose={() => setIsSwiped(false)}
@@ -67,7 +66,10 @@ export function HostRow({
           aria-label={`${host.name}, ${formatAddress(host)}, ${statusText}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           disabled={isSwiped}
-          style={({ pressed }) => [styles.row, (pressed || menuAnchor) && styles.highlightedRow]}
+          style={({ pressed }) => [
+            styles.row,
+            (pressed || menuAnchorY !== null) && styles.highlightedRow,
+          ]}
           onAccessibilityAction={({ nativeEvent }) => {
             if (nativeEvent.actionName === 'rename') onRename();
             if (nativeEvent.actionName === 'forget') onForget();
@@ -78,12 +80,12 @@ export function HostRow({
           <HostSummary host={host} statusText={statusText} isConnected={isConnected} />
         </Pressable>
       </ReanimatedSwipeable>
-      {menuAnchor && (
+      {menuAnchorY !== null && (
         <HostMenu
-          anchor={menuAnchor}
+          anchorY={menuAnchorY}
           onRename={onRename}
           onForget={onForget}
-          onDismiss={() => setMenuAnchor(null)}
+          onDismiss={() => setMenuAnchorY(null)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,6 +31,7 @@ export function HostFormLayout({
   submitButton,
 }: HostFormLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [isNameFocused, setIsNameFocused] = useState(false);
   return (
     // The keyboard covers the bottom inset, which the footer's padding already includes.
     <KeyboardAvoidingView
@@ -38,7 +39,11 @@ export function HostFormLayout({
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
-      <ScreenLayout header={<StackHeader title={title} />} footer={submitButton}>
+      <ScreenLayout
+        header={<StackHeader title={title} />}
+        footer={submitButton}
+        isPinnedToEnd={isNameFocused}
+      >
         <AppText variant="body" color="onSurfaceVariant">
           {instructions}
         </AppText>
@@ -70,6 +75,8 @@ export function HostFormLayout({
           label="Name (optional)"
           autoCapitalize="words"
           maxLength={MAX_NAME_LENGTH}
+          onFocus={() => setIsNameFocused(true)}
+          onBlur={() => setIsNameFocused(false)}
           {...nameField}
         />
       </ScreenLayout>

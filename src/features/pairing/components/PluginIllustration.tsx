@@ -9,7 +9,7 @@ import { useIsCompact } from '@/ui/use-is-compact';
 
 const WIDTH = 248;
 const HEIGHT = 156;
-const COMPACT_SCALE = 0.7;
+const COMPACT_SCALE = 0.68;
 const BAR_HEIGHTS = [8, 20, 34, 16, 42, 26, 12, 30, 20, 38, 10, 22, 6];
 
 // Decoration that resembles a QR code. At 17 modules a side it is smaller than any real one.

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '@/store/hooks';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-import { selectStateSummary } from '../selectors';
+import { selectStateAnnouncement } from '../selectors';
 
 /** Development builds hold the default tag. */
 const KEEP_AWAKE_TAG = 'foldback-playback';
@@ -17,11 +17,9 @@ function WakeLock(): null {
 
 /** Announces state changes and keeps the screen awake, whichever screen is open. */
 export function SessionEffects(): ReactElement | null {
-  const hasTarget = useAppSelector(({ session }) => session.target !== null);
-  const summary = useAppSelector(selectStateSummary);
   const shouldKeepAwake = useAppSelector(
     ({ preferences, session }) => preferences.keepAwake && session.state === 'playing',
   );
-  useAnnouncement(hasTarget ? summary : null);
+  useAnnouncement(useAppSelector(selectStateAnnouncement));
   return shouldKeepAwake ? <WakeLock /> : null;
 }

@@ -16,7 +16,9 @@ const CONTENT_WIDTH = 196;
 const ICON_SIZE = 28;
 const SHORT_LABEL_FONT_SIZE = 36;
 const LONG_LABEL_FONT_SIZE = 28;
+
 const MAX_SHORT_LABEL_LENGTH = 7;
+const HINT_WIDTH_EM = 11;
 
 function createFontStyle(fontSize: number): TextStyle {
   return { fontSize, lineHeight: Math.round(fontSize * 1.25) };
@@ -50,7 +52,7 @@ export function StateLabel({ state, scale }: { state: SessionState; scale: numbe
           color="onSurfaceVariant"
           allowFontScaling={false}
           isCentered
-          style={[styles.hint, createFontStyle(hintFontSize)]}
+          style={[createFontStyle(hintFontSize), { maxWidth: HINT_WIDTH_EM * hintFontSize }]}
         >
           {hint}
         </AppText>
@@ -61,5 +63,4 @@ export function StateLabel({ state, scale }: { state: SessionState; scale: numbe
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
-  hint: { maxWidth: 150 },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
-import { applyOpacity, colors } from '@/theme/tokens';
+import { colors } from '@/theme/tokens';
 
 import {
   DISC_RADIUS,
@@ -48,7 +48,8 @@ export function StateRing({ state }: { state: SessionState }): ReactElement {
           />
           <Path
             d={TRACK_PATH}
-            stroke={isFailed ? applyOpacity('error', 'border') : applyOpacity('onSurface', 'fill')}
+            stroke={isFailed ? colors.error : colors.onSurface}
+            strokeOpacity={isFailed ? 0.24 : 0.11}
             {...SEGMENT_STROKE}
           />
           {isConnectedState(state) && <MeterScaleLabels scale={scale} />}
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     minHeight: 220,
-    maxHeight: 400,
+    maxHeight: 390,
     alignItems: 'center',
     justifyContent: 'center',
   },

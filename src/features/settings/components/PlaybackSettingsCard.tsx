@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { BufferSelector } from '@/features/player/components/BufferSelector';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -8,6 +7,7 @@ import { colors, spacing } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { Card, CardDivider } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
+import { Toggle } from '@/ui/Toggle';
 
 import { defaultBufferChanged, keepAwakeChanged } from '../preferences-slice';
 
@@ -36,13 +36,10 @@ export function PlaybackSettingsCard(): ReactElement {
         icon="sunny-outline"
         title={KEEP_AWAKE_LABEL}
         accessory={
-          <Switch
-            aria-label={KEEP_AWAKE_LABEL}
-            value={keepAwake}
-            thumbColor={colors.onSurface}
-            trackColor={{ true: colors.primary, false: colors.outlineStrong }}
-            color={colors.onSurface}
-            onValueChange={(isEnabled) => void dispatch(keepAwakeChanged(isEnabled))}
+          <Toggle
+            label={KEEP_AWAKE_LABEL}
+            isEnabled={keepAwake}
+            onChange={(isEnabled) => dispatch(keepAwakeChanged(isEnabled))}
           />
         }
       />

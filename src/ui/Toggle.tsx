@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { colors, radii, spacing } from '@/theme/tokens';
+
+interface ToggleProps {
+  /** Read by screen readers. */
+  label: string;
+  isEnabled: boolean;
+  onChange(isEnabled: boolean): void;
+}
+
+export function Toggle({ label, isEnabled, onChange }: ToggleProps): ReactElement {
+  const trackColor = isEnabled ? colors.primary : colors.track;
+  // Android's track is thinner than its thumb. A pill behind it gives it the shape that iOS has.
+  const pillStyle = Platform.OS !== 'ios' && [styles.pill, { backgroundColor: trackColor }];
+  return (
+    <View style={pillStyle}>
+      <Switch
+        aria-label={label}
+        value={isEnabled}
+        color={colors.onSurface}
+        thumbColor={colors.onSurface}
+        trackColor={{ true: trackColor, false: trackColor }}
+        ios_backgroundColor={colors.track}
+        onValueChange={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { padding: spacing.xs, borderRadius: radii.round },
+});
