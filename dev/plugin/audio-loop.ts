@@ -1,4 +1,4 @@
-import { createSilence } from '@/features/player/engine/frames';
+import { createSilence, sliceFrames } from '@/features/player/engine/frames';
 import { DEFAULT_SAMPLE_RATE, type SampleRate, type StereoFrames } from '@/services/audio-sink';
 
 /** Audio that the stand-in plays repeatedly. */
@@ -15,10 +15,13 @@ export function readLoopFrames(
   frameCount: number,
 ): StereoFrames {
   const frames = createSilence(frameCount);
-  for (let index = 0; index < frameCount; index++) {
+  let index = 0;
+  while (index < frameCount) {
     const loopIndex = (startFrame + index) % loop.left.length;
-    frames.left[index] = loop.left[loopIndex];
-    frames.right[index] = loop.right[loopIndex];
+    const { left, right } = sliceFrames(loop, loopIndex, loopIndex + frameCount - index);
+    frames.left.set(left, index);
+    frames.right.set(right, index);
+    index += left.length;
   }
   return frames;
 }

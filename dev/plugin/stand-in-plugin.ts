@@ -27,7 +27,7 @@ export class StandInPlugin {
   readonly settings: PluginSettings;
   readonly transport: Transport;
   port: number;
-  private readonly streams = new Set<ServerResponse>();
+  readonly streams = new Set<ServerResponse>();
   private readonly server = createServer((request, response) =>
     this.handleRequest(request, response),
   );
