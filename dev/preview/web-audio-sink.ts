@@ -43,6 +43,10 @@ export class WebAudioSink implements AudioSink {
     return true;
   }
 
+  setTitle(title: string): void {
+    if (lockScreenTitle.getValue() !== null) lockScreenTitle.setValue(title);
+  }
+
   async setSampleRate(sampleRate: SampleRate): Promise<void> {
     if (this.output?.context.sampleRate === sampleRate) return;
     void this.output?.context.close();

@@ -16,8 +16,8 @@ import type { NativeScheduler } from './scheduler';
 /** The output can stop without an event after a route change. Its clock then stops too. */
 const CLOCK_STALL_TIMEOUT_MS = 1000;
 
-function logReleaseError(error: unknown): void {
-  console.warn('AudioSink failed to release a native resource:', error);
+function logNativeError(error: unknown): void {
+  console.warn('AudioSink continued after a failed native call:', error);
 }
 
 export class NativeAudioSink implements AudioSink {
@@ -25,7 +25,7 @@ export class NativeAudioSink implements AudioSink {
   private readonly session = new AudioSession((event) => this.handleEvent(event));
   private readonly lockScreen = new LockScreen(() => this.handleEvent('stop_requested'));
   private output: AudioOutput | null = null;
-  /** Starts and stops are chained to this promise, so that their native calls never interleave. */
+  /** Operations are chained to this promise, so that their native calls never interleave. */
   private lastOperation: Promise<unknown> = Promise.resolve();
   private cancelClockCheck: CancelTimer | null = null;
   private isRunning = false;
@@ -37,6 +37,12 @@ export class NativeAudioSink implements AudioSink {
     const result = this.lastOperation.then(() => this.acquireResources(title));
     this.lastOperation = result;
     return result;
+  }
+
+  setTitle(title: string): void {
+    this.lastOperation = this.lastOperation.then(() =>
+      this.lockScreen.setTitle(title).catch(logNativeError),
+    );
   }
 
   stop(): void {
@@ -74,7 +80,7 @@ export class NativeAudioSink implements AudioSink {
       await this.session.activate();
       this.output ??= this.createOutput(DEFAULT_SAMPLE_RATE);
       await this.output.resume();
-      await this.lockScreen.show(title);
+      await this.lockScreen.show(title).catch(logNativeError);
       this.scheduleClockCheck();
     } catch {
       this.isRunning = false;
@@ -87,9 +93,9 @@ export class NativeAudioSink implements AudioSink {
     this.output = null;
     this.isRunning = false;
     this.cancelClockCheck?.();
-    await output?.close().catch(logReleaseError);
-    await this.lockScreen.hide().catch(logReleaseError);
-    await this.session.deactivate().catch(logReleaseError);
+    await output?.close().catch(logNativeError);
+    await this.lockScreen.hide().catch(logNativeError);
+    await this.session.deactivate().catch(logNativeError);
   }
 
   private handleEvent(event: AudioSinkEvent): void {
@@ -121,7 +127,7 @@ export class NativeAudioSink implements AudioSink {
     } catch {
       if (this.output === newOutput) this.handleEvent('interruption_began');
     }
-    await oldOutput.close().catch(logReleaseError);
+    await oldOutput.close().catch(logNativeError);
   }
 
   private scheduleClockCheck(): void {

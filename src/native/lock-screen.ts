@@ -49,7 +49,12 @@ export class LockScreen {
     }
   }
 
-  /** Does nothing unless shown, in which case the library would reject on iOS. */
+  /** The library updates only the keys that `show` is given. */
+  async setTitle(title: string): Promise<void> {
+    if (this.subscriptions) await PlaybackNotificationManager.show({ title });
+  }
+
+  /** Does nothing while hidden, because the library would reject on iOS. */
   async hide(): Promise<void> {
     if (!this.subscriptions) return;
     this.subscriptions.forEach((subscription) => subscription.remove());

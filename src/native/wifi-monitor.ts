@@ -5,11 +5,11 @@ import { createEmitter } from '@/services/emitter';
 import type { WifiMonitor } from '@/services/wifi-monitor';
 
 /** `unknown` is included so that a missing answer never blocks a connection. */
-const LOCAL_NETWORK_TYPES = ['wifi', 'ethernet', 'unknown'];
+const ALLOWED_NETWORK_TYPES = ['wifi', 'ethernet', 'unknown'];
 
 /** NetInfo describes the default route, which is cellular when Wi-Fi has no internet access. */
 async function resolveIsOnWifi(defaultRoute: NetInfoState): Promise<boolean> {
-  if (LOCAL_NETWORK_TYPES.includes(defaultRoute.type)) return true;
+  if (ALLOWED_NETWORK_TYPES.includes(defaultRoute.type)) return true;
   const { details } = await NetInfo.fetch('wifi');
   const ipAddress = details && 'ipAddress' in details ? details.ipAddress : null;
   return Boolean(ipAddress) && ipAddress !== '0.0.0.0';
@@ -38,7 +38,11 @@ export function createWifiMonitor(appState: AppStateMonitor): WifiMonitor {
   });
 
   return {
-    checkIsOnWifi: async () => resolveIsOnWifi(await NetInfo.refresh()),
+    // Like `unknown`, a failed query does not block a connection.
+    checkIsOnWifi: () =>
+      NetInfo.refresh()
+        .then(resolveIsOnWifi)
+        .catch(() => true),
     subscribe: changes.subscribe,
   };
 }

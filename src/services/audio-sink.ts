@@ -25,6 +25,8 @@ export interface AudioSink {
    * interruption. Does nothing while running. Resolves to false if the system refuses.
    */
   start(title: string): Promise<boolean>;
+  /** Changes the title on the lock screen. Does nothing while stopped. */
+  setTitle(title: string): void;
   /**
    * A different `sampleRate` replaces the queue with an empty one that accepts writes immediately.
    * Resolves once the output runs at that rate. A refusal is reported as `interruption_began`.

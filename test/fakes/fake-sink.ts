@@ -25,8 +25,12 @@ export class FakeSink extends FakeEventSource<AudioSinkEvent> implements AudioSi
   }
 
   async start(title: string): Promise<boolean> {
-    if (this.canStart) this.lockScreenTitle = title;
+    if (this.canStart) this.lockScreenTitle ??= title;
     return this.canStart;
+  }
+
+  setTitle(title: string): void {
+    this.lockScreenTitle &&= title;
   }
 
   async setSampleRate(sampleRate: SampleRate): Promise<void> {

@@ -56,6 +56,13 @@ describe('start', () => {
   });
 });
 
+test('setTitle changes the title on the lock screen', async () => {
+  sink.setTitle('Mix room');
+  await renderMs(0);
+
+  expect(audioSystem.notification.title).toBe('Mix room');
+});
+
 describe('the output', () => {
   test.each([
     ['left', 1],
@@ -209,6 +216,13 @@ describe('stop', () => {
 
   test('removes every library listener', () => {
     expect(audioSystem.events.eventNames()).toEqual([]);
+  });
+
+  test('is not undone by setTitle', async () => {
+    sink.setTitle('Mix room');
+    await renderMs(0);
+
+    expect(audioSystem.notification).toBeNull();
   });
 
   test('can be repeated', async () => {

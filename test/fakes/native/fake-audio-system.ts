@@ -59,7 +59,7 @@ export const AudioManager = {
 export const PlaybackNotificationManager = {
   addEventListener,
   async show(info) {
-    audioSystem.notification = info;
+    audioSystem.notification = { ...audioSystem.notification, ...info };
     audioSystem.notificationShowCount += 1;
   },
   async hide() {

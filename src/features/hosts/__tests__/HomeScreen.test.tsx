@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createSampleHosts } from '@dev/sample-hosts';
 import { PLUGIN_TOKEN } from '@test/fakes/fake-plugin';
@@ -15,9 +16,13 @@ const WIFI_BANNER = 'Connect to the same Wi-Fi as your computer.';
 let app;
 let hosts;
 
-async function chooseFromMenu(itemName) {
+async function openMenu() {
   fireEvent(screen.getByLabelText(/^Studio Mac/), 'longPress', { nativeEvent: { pageY: 300 } });
   await advanceTimeMs(300);
+}
+
+async function chooseFromMenu(itemName) {
+  await openMenu();
   // Paper's menu ignores touches until it has been measured, which needs a native view.
   act(() => screen.getByRole('menuitem', { name: itemName }).props.onClick({}));
   await advanceTimeMs(300);
@@ -64,6 +69,16 @@ test('Forget in the long-press menu removes the host', async () => {
   expect(getListedHostNames()).toEqual(['MacBook Pro']);
 });
 
+if (Platform.OS === 'android') {
+  test('the back button closes the long-press menu', async () => {
+    await openMenu();
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByText('Rename')).toBeNull();
+  });
+}
+
 test('Forget is an accessibility action', () => {
   fireEvent(screen.getByLabelText(/^Studio Mac/), 'accessibilityAction', {
     nativeEvent: { actionName: 'forget' },
@@ -101,6 +116,15 @@ describe('Rename', () => {
     await renderApp(app.storage);
 
     expect(getListedHostNames()).toEqual(['Mix room', 'MacBook Pro']);
+  });
+
+  test('of the connected host updates the lock screen', async () => {
+    await pressControl(/^Studio Mac,/);
+    await pressControl('Back');
+
+    await renameHost('Mix room');
+
+    expect(app.sink.lockScreenTitle).toBe('Mix room');
   });
 
   test('of the connected host updates the session bar', async () => {

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { colors, radii, shadows, sizes, spacing } from '@/theme/tokens';
@@ -17,6 +17,16 @@ interface HostMenuProps {
 }
 
 export function HostMenu({ anchorY, onRename, onForget, onDismiss }: HostMenuProps): ReactElement {
+  // Paper's own handler does not consume Android's back press, which would then leave the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
   return (
     <Menu
       visible

@@ -86,6 +86,8 @@ const styles = StyleSheet.create({
   scrim: {
     position: 'absolute',
     inset: -SCRIM_WIDTH,
+    // Without clipping, iOS draws this border into a bitmap of its full size.
+    overflow: 'hidden',
     borderWidth: SCRIM_WIDTH,
     borderRadius: SCRIM_WIDTH + radii.panel,
     borderColor: colors.scrim,

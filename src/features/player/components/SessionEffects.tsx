@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
+import { useServices } from '@/services/use-services';
 import { useAppSelector } from '@/store/hooks';
 import { useAnnouncement } from '@/ui/use-announcement';
 
@@ -15,11 +16,16 @@ function WakeLock(): null {
   return null;
 }
 
-/** Announces state changes and keeps the screen awake, whichever screen is open. */
+/** What follows the session on every screen: announcements, the lock-screen title, keep-awake. */
 export function SessionEffects(): ReactElement | null {
+  const { sink } = useServices();
+  const hostName = useAppSelector(({ session }) => session.target?.name);
   const shouldKeepAwake = useAppSelector(
     ({ preferences, session }) => preferences.keepAwake && session.state === 'playing',
   );
   useAnnouncement(useAppSelector(selectStateAnnouncement));
+  useEffect(() => {
+    if (hostName) sink.setTitle(hostName);
+  }, [hostName, sink]);
   return shouldKeepAwake ? <WakeLock /> : null;
 }
