@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { PROTOCOL_VERSION } from '@/features/pairing/schemas';
+import { PROTOCOL_VERSION } from '@/features/player/protocol/fields';
 
 import type { StandInPlugin } from './stand-in-plugin';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
 
 import { MAX_PORT, MIN_PORT, parseIpAddress, parsePort } from '@/features/pairing/address';
-import { tokenSchema } from '@/features/pairing/schemas';
+import { tokenSchema } from '@/features/player/protocol/fields';
 
 import { createToneLoop } from './audio-loop';
 import { DEFAULT_PORT } from './pairing';

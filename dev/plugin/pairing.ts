@@ -1,6 +1,6 @@
-import { PROTOCOL_VERSION } from '@/features/pairing/schemas';
+import { PROTOCOL_VERSION } from '@/features/player/protocol/fields';
 import { CHANNEL_COUNT } from '@/services/audio-sink';
-import type { SocketAddress } from '@/services/tcp-sockets';
+import type { SocketAddress } from '@/services/socket-address';
 
 export const DEFAULT_PORT = 47810;
 export const DEFAULT_HOST_NAME = 'Studio Mac';

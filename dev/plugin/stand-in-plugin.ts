@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { PROTOCOL_VERSION } from '@/features/pairing/schemas';
+import { PROTOCOL_VERSION } from '@/features/player/protocol/fields';
 
 import { timerScheduler } from '../timer-scheduler';
 import type { AudioLoop } from './audio-loop';

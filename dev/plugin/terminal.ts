@@ -3,7 +3,8 @@ import { createInterface } from 'node:readline';
 
 import { toString as renderQrCode } from 'qrcode';
 
-import { formatAddress, isPrivateIpAddress } from '@/features/pairing/address';
+import { isPrivateIpAddress } from '@/features/pairing/address';
+import { formatAddress } from '@/services/socket-address';
 
 import { COMMANDS, isCommandName } from './commands';
 import { ALL_INTERFACES_IP } from './options';

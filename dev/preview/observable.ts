@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { createEmitter, type Unsubscribe } from '@/services/emitter';
+import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 
 export interface Observable<Value> {
   getValue(): Value;

@@ -1,6 +1,6 @@
+import { createObservable } from './observable';
 import type { CommandName } from '../plugin/commands';
 import { CONTROL_PATH, RELAY_URL } from '../relay/relay-protocol';
-import { createObservable } from './observable';
 
 export const pairingCode = createObservable<string | null>(null);
 

@@ -1,8 +1,8 @@
 /** The state of the simulated phone. The control panel changes it, and the stand-ins read it. */
 import type { AppLifecycleState, AppStateMonitor } from '@/services/app-state-monitor';
 import type { AudioSinkEvent } from '@/services/audio-sink';
-import { createEmitter } from '@/services/emitter';
 import type { WifiMonitor } from '@/services/wifi-monitor';
+import { createEmitter } from '@/utils/emitter';
 
 import { createObservable, type Observable } from './observable';
 

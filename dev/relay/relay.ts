@@ -3,10 +3,10 @@ import { connect } from 'node:net';
 
 import { type WebSocket, WebSocketServer } from 'ws';
 
+import { CONTROL_PATH, METRO_PORT, RELAY_PORT, RELAY_URL, SOCKET_PATH } from './relay-protocol';
 import { COMMANDS, isCommandName } from '../plugin/commands';
 import { ADVERTISED_IP, formatPairingCode, LOOPBACK_IP } from '../plugin/pairing';
 import type { StandInPlugin } from '../plugin/stand-in-plugin';
-import { CONTROL_PATH, METRO_PORT, RELAY_PORT, RELAY_URL, SOCKET_PATH } from './relay-protocol';
 
 /** Any web page can open a WebSocket to loopback, so only the preview's origins are admitted. */
 const ALLOWED_ORIGINS = ['localhost', LOOPBACK_IP].map((host) => `http://${host}:${METRO_PORT}`);

@@ -5,8 +5,8 @@ import {
   type SampleRate,
   type StereoFrames,
 } from '@/services/audio-sink';
-import { createEmitter, type Unsubscribe } from '@/services/emitter';
 import type { CancelTimer } from '@/services/scheduler';
+import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 
 import { AudioOutput } from './audio-output';
 import { AudioSession } from './audio-session';

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import TcpLibrary from 'react-native-tcp-socket';
 
+import type { SocketAddress } from '@/services/socket-address';
 import type {
-  SocketAddress,
   SocketCloseReason,
   SocketHandlers,
   TcpSocket,

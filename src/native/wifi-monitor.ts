@@ -1,8 +1,8 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import type { AppStateMonitor } from '@/services/app-state-monitor';
-import { createEmitter } from '@/services/emitter';
 import type { WifiMonitor } from '@/services/wifi-monitor';
+import { createEmitter } from '@/utils/emitter';
 
 /** `unknown` is included so that a missing answer never blocks a connection. */
 const ALLOWED_NETWORK_TYPES = ['wifi', 'ethernet', 'unknown'];

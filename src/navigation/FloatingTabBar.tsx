@@ -45,7 +45,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
               onPress={() => navigation.navigate(name)}
             >
               <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']} color={color} />
-              <AppText variant="micro" color={color} isFixedWidth>
+              <AppText variant="micro" color={color} isFontScaleLimited>
                 {name}
               </AppText>
             </ScalePressable>

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './emitter';
+import type { Unsubscribe } from '@/utils/emitter';
 
 /** On iOS the app is `inactive` while a system prompt covers it. */
 export type AppLifecycleState = 'active' | 'inactive' | 'background';

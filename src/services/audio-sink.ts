@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './emitter';
+import type { Unsubscribe } from '@/utils/emitter';
 
 export const SAMPLE_RATES = [44100, 48000] as const;
 export type SampleRate = (typeof SAMPLE_RATES)[number];

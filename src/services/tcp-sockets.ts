@@ -1,7 +1,4 @@
-export interface SocketAddress {
-  ip: string;
-  port: number;
-}
+import type { SocketAddress } from './socket-address';
 
 /** `no_route` is how iOS reports a denied local network permission, among other causes. */
 export type SocketCloseReason = 'ended' | 'error' | 'no_route';

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '@/services/emitter';
 import type { Services } from '@/services/services';
+import type { Unsubscribe } from '@/utils/emitter';
 
 import { storageErrorCleared, storageFailed } from './storage-slice';
 import { type AppStore, createAppStore } from './store';

@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 import { normalizeHostName } from '@/features/hosts/host-name';
 import { type Host, MAX_HOST_COUNT } from '@/features/hosts/hosts-slice';
-import { isSameAddress } from '@/features/pairing/address';
-import { ipAddressSchema, parseJson, portSchema, tokenSchema } from '@/features/pairing/schemas';
+import { ipAddressSchema, portSchema } from '@/features/pairing/address-schemas';
 import { BUFFER_SIZES_MS } from '@/features/player/buffer-sizes';
+import { tokenSchema } from '@/features/player/protocol/fields';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/features/settings/preferences-slice';
+import { isSameAddress } from '@/services/socket-address';
+import { parseJson } from '@/utils/parse-json';
 
 const FORMAT_VERSION = 1;
 

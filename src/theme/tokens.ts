@@ -23,7 +23,7 @@ export type ColorName = keyof typeof colors;
 /** From a low level to a high level. */
 export const gradient = [colors.info, colors.primary, '#9BE36F'] as const;
 
-export const opacities = { none: 0, fill: 0.13, border: 0.38 } as const;
+const opacities = { none: 0, fill: 0.13, border: 0.38 } as const;
 
 /** `color` must be opaque. */
 export function applyOpacity(color: ColorName, opacity: keyof typeof opacities): string {
@@ -49,8 +49,8 @@ export const fonts = {
   mono: 'GeistMono_500Medium',
 } as const;
 
-/** Limits for the system font scale. `fixedWidth` is for text that cannot wrap. */
-export const maxFontScales = { wrapping: 2, fixedWidth: 1.25 } as const;
+/** Limits for the system font scale. `limited` is for text that cannot wrap. */
+export const maxFontScales = { wrapping: 2, limited: 1.25 } as const;
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 37, letterSpacing: -0.8 },

@@ -8,20 +8,20 @@ interface AppTextProps extends TextProps {
   color?: ColorName;
   isCentered?: boolean;
   /** The container cannot grow with the system font size, so scaling is limited. */
-  isFixedWidth?: boolean;
+  isFontScaleLimited?: boolean;
 }
 
 export function AppText({
   variant,
   color = 'onSurface',
   isCentered,
-  isFixedWidth,
+  isFontScaleLimited,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={isFixedWidth ? maxFontScales.fixedWidth : maxFontScales.wrapping}
+      maxFontSizeMultiplier={isFontScaleLimited ? maxFontScales.limited : maxFontScales.wrapping}
       style={[typography[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...textProps}
     />

@@ -16,7 +16,7 @@ export function Badge({ icon, label, color }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: applyOpacity(color, 'fill') }]}>
       <Icon name={icon} color={color} size={14} />
-      <AppText variant="captionStrong" color={color} isFixedWidth>
+      <AppText variant="captionStrong" color={color} isFontScaleLimited>
         {label}
       </AppText>
     </View>

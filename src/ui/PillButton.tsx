@@ -42,7 +42,7 @@ export function PillButton({
         icon={icon && (() => <Icon name={icon} color={content} size={20} />)}
         disabled={isDisabled}
         accessibilityLabel={label}
-        maxFontSizeMultiplier={maxFontScales.fixedWidth}
+        maxFontSizeMultiplier={maxFontScales.limited}
         style={styles.button}
         contentStyle={styles.content}
         labelStyle={[styles.label, icon && styles.labelAfterIcon]}

@@ -32,7 +32,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, containerStyle]}>
-      <AppText aria-hidden variant="caption" color="onSurfaceVariant" isFixedWidth>
+      <AppText aria-hidden variant="caption" color="onSurfaceVariant" isFontScaleLimited>
         {label}
       </AppText>
       <TextInput
@@ -40,7 +40,7 @@ export function TextField({
         autoComplete="off"
         autoCorrect={false}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={maxFontScales.fixedWidth}
+        maxFontSizeMultiplier={maxFontScales.limited}
         placeholderTextColor={colors.onSurfaceMuted}
         selectionColor={colors.primary}
         style={[
@@ -72,9 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: sizes.border,
     borderColor: colors.outlineStrong,
-    // The border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     backgroundColor: colors.surface,
     color: colors.onSurface,
     fontFamily: fonts.regular,

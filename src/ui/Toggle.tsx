@@ -7,19 +7,19 @@ import { colors, radii, spacing } from '@/theme/tokens';
 interface ToggleProps {
   /** Read by screen readers. */
   label: string;
-  isEnabled: boolean;
-  onChange(isEnabled: boolean): void;
+  isChecked: boolean;
+  onChange(isChecked: boolean): void;
 }
 
-export function Toggle({ label, isEnabled, onChange }: ToggleProps): ReactElement {
-  const trackColor = isEnabled ? colors.primary : colors.track;
+export function Toggle({ label, isChecked, onChange }: ToggleProps): ReactElement {
+  const trackColor = isChecked ? colors.primary : colors.track;
   // Android's track is thinner than its thumb. A pill behind it gives it the shape that iOS has.
   const pillStyle = Platform.OS !== 'ios' && [styles.pill, { backgroundColor: trackColor }];
   return (
     <View style={pillStyle}>
       <Switch
         aria-label={label}
-        value={isEnabled}
+        value={isChecked}
         color={colors.onSurface}
         thumbColor={colors.onSurface}
         trackColor={{ true: trackColor, false: trackColor }}

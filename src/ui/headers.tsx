@@ -27,7 +27,7 @@ export function StackHeader({
     <View style={styles.header}>
       <IconButton icon={backIcon} label="Back" onPress={navigation.goBack} />
       <View style={styles.title}>
-        <AppText role="heading" variant="heading" numberOfLines={1} isCentered isFixedWidth>
+        <AppText role="heading" variant="heading" numberOfLines={1} isCentered isFontScaleLimited>
           {title}
         </AppText>
         {subtitle && (
@@ -36,7 +36,7 @@ export function StackHeader({
             color="onSurfaceVariant"
             numberOfLines={1}
             isCentered
-            isFixedWidth
+            isFontScaleLimited
           >
             {subtitle}
           </AppText>
@@ -51,7 +51,7 @@ export function BrandHeader({ accessory }: { accessory?: ReactNode }): ReactElem
   return (
     <View style={styles.header}>
       <BrandMark size={30} />
-      <AppText role="heading" variant="title" isFixedWidth style={styles.title}>
+      <AppText role="heading" variant="title" isFontScaleLimited style={styles.title}>
         Foldback
       </AppText>
       {accessory}
@@ -62,7 +62,7 @@ export function BrandHeader({ accessory }: { accessory?: ReactNode }): ReactElem
 export function LargeTitleHeader({ title }: { title: string }): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="display" isFixedWidth>
+      <AppText role="heading" variant="display" isFontScaleLimited>
         {title}
       </AppText>
     </View>

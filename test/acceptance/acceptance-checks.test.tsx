@@ -121,7 +121,7 @@ test('10. Wrong token: a saved host fails after the plugin changed its token', a
 });
 
 test('11. Host cap: pairing an 11th host removes the oldest', async () => {
-  const hosts = createSampleHosts(10).map((host) => ({ ...host, port: 5000 }));
+  const hosts = createSampleHosts(10).map((host) => ({ ...host, name: host.id, port: 5000 }));
   await renderApp(createStorage({ hosts }));
 
   await scanCode();

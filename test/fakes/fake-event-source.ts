@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/services/emitter';
+import type { Unsubscribe } from '@/utils/emitter';
 
 /** An emitter whose listeners a test can count. */
 export class FakeEventSource<Value> {

@@ -1,17 +1,17 @@
-import { isSameAddress } from '@/features/pairing/address';
-import { PROTOCOL_VERSION } from '@/features/pairing/schemas';
+import { PROTOCOL_VERSION } from '@/features/player/protocol/fields';
 import type { Scheduler } from '@/services/scheduler';
+import { isSameAddress } from '@/services/socket-address';
 import type { SocketCloseReason } from '@/services/tcp-sockets';
-
-import type { AudioLoop } from '../../dev/plugin/audio-loop';
+import type { AudioLoop } from '@dev/plugin/audio-loop';
 import {
   ADVERTISED_IP,
   DEFAULT_PORT,
   formatStatusBody,
   isAuthorized,
   type PluginSettings,
-} from '../../dev/plugin/pairing';
-import { Transport } from '../../dev/plugin/transport';
+} from '@dev/plugin/pairing';
+import { Transport } from '@dev/plugin/transport';
+
 import type { FakeSocket, FakeSockets } from './fake-sockets';
 
 export const PLUGIN_ADDRESS = { ip: ADVERTISED_IP, port: DEFAULT_PORT };

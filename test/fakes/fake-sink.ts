@@ -1,4 +1,4 @@
-import { convertMsToFrames } from '@/features/player/engine/frames';
+import { convertFramesToMs, convertMsToFrames } from '@/features/player/engine/frames';
 import {
   type AudioSink,
   type AudioSinkEvent,
@@ -54,6 +54,10 @@ export class FakeSink extends FakeEventSource<AudioSinkEvent> implements AudioSi
   stop(): void {
     this.lockScreenTitle = null;
     this.endFrame = 0;
+  }
+
+  getDepthMs(): number {
+    return convertFramesToMs(this.getDepthFrameCount(), this.sampleRate);
   }
 
   getWrittenSamples(channel: keyof StereoFrames): number[] {

@@ -1,6 +1,6 @@
 import type { Scheduler } from '@/services/scheduler';
+import type { SocketAddress } from '@/services/socket-address';
 import type {
-  SocketAddress,
   SocketCloseReason,
   SocketHandlers,
   TcpSocket,

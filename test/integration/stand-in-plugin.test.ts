@@ -8,13 +8,13 @@ import { LOOPBACK_IP } from '@dev/plugin/pairing';
 import { StandInPlugin } from '@dev/plugin/stand-in-plugin';
 import { timerScheduler } from '@dev/timer-scheduler';
 
+import { createLoopbackSockets } from './loopback-sockets';
 import { FakeAppState } from '../fakes/fake-app-state';
 import { CONSTANT_LOOP, PLUGIN_TOKEN } from '../fakes/fake-plugin';
 import { FakeSink } from '../fakes/fake-sink';
 import { FakeWifi } from '../fakes/fake-wifi';
 import { PLUGIN_TARGET } from '../support/engine-fixture';
 import { createWav, loadWavBytes } from '../support/wav-files';
-import { createLoopbackSockets } from './loopback-sockets';
 
 const WAIT_TIMEOUT_MS = 20_000;
 
@@ -52,7 +52,12 @@ async function connectToPlugin({ sessionToken = PLUGIN_TOKEN, ...pluginOptions }
 
 async function waitUntil(isSatisfied) {
   const deadlineMs = performance.now() + WAIT_TIMEOUT_MS;
-  while (!isSatisfied() && performance.now() < deadlineMs) await sleep(5);
+  while (!isSatisfied()) {
+    if (performance.now() > deadlineMs) {
+      throw new Error(`Condition not met after ${WAIT_TIMEOUT_MS} ms: ${isSatisfied}`);
+    }
+    await sleep(5);
+  }
 }
 
 async function expectState(expectedState) {

@@ -26,6 +26,9 @@
       #root * {
         scrollbar-width: none;
       }
+      #root input {
+        outline: none;
+      }
       #panel {
         display: none;
         width: 340px;

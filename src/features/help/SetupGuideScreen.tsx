@@ -32,7 +32,7 @@ export function SetupGuideScreen(): ReactElement {
 
   const doneButton = (
     <ScalePressable style={styles.doneButton} onPress={completeGuide}>
-      <AppText variant="heading" color="primary" isFixedWidth>
+      <AppText variant="heading" color="primary" isFontScaleLimited>
         Done
       </AppText>
     </ScalePressable>
@@ -57,7 +57,7 @@ export function SetupGuideScreen(): ReactElement {
           role="heading"
           variant={isCompact ? 'heading' : 'display'}
           isCentered={isCompact}
-          isFixedWidth
+          isFontScaleLimited
         >
           Hear your mix{isCompact ? ' ' : '\n'}on your phone, live.
         </AppText>

@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { formatAddress, isSameAddress } from '@/features/pairing/address';
-import type { SocketAddress } from '@/services/tcp-sockets';
+import { isSameAddress, type SocketAddress } from '@/services/socket-address';
 
-import { normalizeHostName } from './host-name';
+import { resolveHostName } from './host-name';
 
 export const MAX_HOST_COUNT = 10;
 
@@ -39,7 +38,7 @@ const hostsSlice = createSlice({
     },
     hostRenamed: {
       prepare: (host: Host, nameText: string) => ({
-        payload: { hostId: host.id, name: normalizeHostName(nameText) || formatAddress(host) },
+        payload: { hostId: host.id, name: resolveHostName(nameText, host) },
       }),
       reducer(hosts, action: PayloadAction<{ hostId: string; name: string }>) {
         const host = hosts.find(({ id }) => id === action.payload.hostId);

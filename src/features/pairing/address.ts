@@ -1,5 +1,3 @@
-import type { SocketAddress } from '@/services/tcp-sockets';
-
 export const MIN_PORT = 1024;
 export const MAX_PORT = 65535;
 const MAX_OCTET = 255;
@@ -44,12 +42,16 @@ export function parsePort(text: string): number | null {
 }
 
 /**
- * Splits `ip:port` or `http://ip:port/` without validating either part. `portText` is empty for
- * `ip:`. Returns null if `text` has neither form.
+ * Splits `ip:port`, `ip port` or `http://ip:port/` without validating either part. `portText` is
+ * empty for `ip:` and for a URL without a port. Returns null if `text` has none of these forms.
  */
 export function splitAddress(text: string): { ipText: string; portText: string } | null {
-  const match = /^(?:https?:\/\/)?([\d.]+) *:([^/]*)(?:\/.*)?$/i.exec(normalizeInput(text));
-  return match ? { ipText: match[1], portText: match[2].trim() } : null;
+  const input = normalizeInput(text);
+  const urlAuthority = /^https?:\/\/([^/]+)\//i.exec(input)?.[1];
+  const address = urlAuthority ?? input.replace(/^https?:\/\//i, '');
+  const match = /^(\d+(?:\.\d+){3})[\s:]+(\S*?)\.?$/.exec(address);
+  if (match) return { ipText: match[1], portText: match[2] };
+  return urlAuthority ? { ipText: urlAuthority, portText: '' } : null;
 }
 
 /** Returns whether the normalized address `ip` is in 10/8, 172.16/12 or 192.168/16. */
@@ -60,12 +62,4 @@ export function isPrivateIpAddress(ip: string): boolean {
     (firstOctet === 172 && secondOctet >= 16 && secondOctet <= 31) ||
     (firstOctet === 192 && secondOctet === 168)
   );
-}
-
-export function formatAddress({ ip, port }: SocketAddress): string {
-  return `${ip}:${port}`;
-}
-
-export function isSameAddress(first: SocketAddress, second: SocketAddress): boolean {
-  return first.ip === second.ip && first.port === second.port;
 }

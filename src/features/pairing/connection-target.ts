@@ -1,21 +1,19 @@
 import { randomUUID } from 'expo-crypto';
 
-import { normalizeHostName } from '@/features/hosts/host-name';
+import { getCustomName, resolveHostName } from '@/features/hosts/host-name';
 import { type ConnectionTarget, findHost, type Host } from '@/features/hosts/hosts-slice';
-import type { SocketAddress } from '@/services/tcp-sockets';
+import type { SocketAddress } from '@/services/socket-address';
 
-import { formatAddress } from './address';
 import type { PairingPayload } from './pairing-code';
 
 /** A rescan keeps the saved name, unless that is the `ip:port` default. */
 export function createScannedTarget(hosts: Host[], payload: PairingPayload): ConnectionTarget {
   const address = { ip: payload.host, port: payload.port };
   const savedHost = findHost(hosts, address);
-  const hasCustomName = savedHost !== undefined && savedHost.name !== formatAddress(address);
   return {
     ...address,
     id: savedHost?.id ?? randomUUID(),
-    name: hasCustomName ? savedHost.name : payload.name,
+    name: getCustomName(savedHost) || payload.name,
     sessionToken: payload.token,
   };
 }
@@ -30,7 +28,7 @@ export function createTypedTarget(
   return {
     ...address,
     id: savedHost?.id ?? randomUUID(),
-    name: normalizeHostName(nameText) || savedHost?.name || formatAddress(address),
+    name: resolveHostName(nameText.trim() || getCustomName(savedHost), address),
     sessionToken: null,
   };
 }

@@ -1,22 +1,17 @@
 import { z } from 'zod';
 
-import { normalizeHostName } from '@/features/hosts/host-name';
+import { resolveHostName } from '@/features/hosts/host-name';
+import { hasOtherVersion, PROTOCOL_VERSION, tokenSchema } from '@/features/player/protocol/fields';
+import { parseJson } from '@/utils/parse-json';
 
-import { formatAddress, isPrivateIpAddress } from './address';
-import {
-  hasOtherVersion,
-  ipAddressSchema,
-  parseJson,
-  portSchema,
-  PROTOCOL_VERSION,
-  tokenSchema,
-} from './schemas';
+import { isPrivateIpAddress } from './address';
+import { ipAddressSchema, portSchema } from './address-schemas';
 
 const payloadSchema = z.object({
   v: z.literal(PROTOCOL_VERSION),
   host: ipAddressSchema.refine(isPrivateIpAddress),
   port: portSchema,
-  name: z.string().default('').transform(normalizeHostName),
+  name: z.string().default(''),
   token: tokenSchema,
 });
 
@@ -32,6 +27,6 @@ export function parsePairingCode(
   const payload = payloadSchema.safeParse(json).data;
   if (!payload) return { ok: false, error: 'invalid_code' };
 
-  const name = payload.name || formatAddress({ ip: payload.host, port: payload.port });
+  const name = resolveHostName(payload.name, { ip: payload.host, port: payload.port });
   return { ok: true, payload: { ...payload, name } };
 }

@@ -1,9 +1,9 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 
-import { InactivityTimer } from '@/services/inactivity-timer';
 import { useServices } from '@/services/use-services';
 import { useAppSelector } from '@/store/hooks';
+import { InactivityTimer } from '@/utils/inactivity-timer';
 
 import { createScannedTarget } from './connection-target';
 import { type PairingCodeError, parsePairingCode } from './pairing-code';

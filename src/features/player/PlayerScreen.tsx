@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatAddress } from '@/features/pairing/address';
+import { formatAddress } from '@/services/socket-address';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme/tokens';
 import { StackHeader } from '@/ui/headers';

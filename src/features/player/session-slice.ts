@@ -115,6 +115,7 @@ const sessionSlice = createSlice({
     interruptionEnded(session) {
       if (!session.isInterrupted) return;
       session.isInterrupted = false;
+      // The attempt that follows immediately is the first of a new series.
       session.retries = 1;
     },
     sessionEnded: (session): StreamSession => ({

@@ -26,7 +26,7 @@ export function RequirementTiles(): ReactElement {
           )}
           <View style={styles.requirement}>
             <IconTile icon={icon} size={TILE_SIZE} isAccented />
-            <AppText variant="captionStrong" isCentered isFixedWidth>
+            <AppText variant="captionStrong" isCentered isFontScaleLimited>
               {label}
             </AppText>
           </View>

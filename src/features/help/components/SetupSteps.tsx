@@ -16,7 +16,7 @@ export function SetupSteps(): ReactElement {
       {STEPS.map(({ title, detail }, index) => (
         <View key={title} accessible style={styles.step}>
           <View style={styles.number}>
-            <AppText variant="monoCaption" color="primary" isFixedWidth>
+            <AppText variant="monoCaption" color="primary" isFontScaleLimited>
               {index + 1}
             </AppText>
           </View>

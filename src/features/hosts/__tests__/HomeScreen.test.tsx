@@ -45,12 +45,18 @@ test('the relative time stays current', async () => {
   expect(screen.getByText('13 min ago')).toBeOnTheScreen();
 });
 
-test('the Wi-Fi banner follows the connection', () => {
-  act(() => app.wifi.setIsOnWifi(false));
-  expect(screen.getByText(WIFI_BANNER)).toBeOnTheScreen();
+describe('the Wi-Fi banner', () => {
+  beforeEach(() => act(async () => app.wifi.setIsOnWifi(false)));
 
-  act(() => app.wifi.setIsOnWifi(true));
-  expect(screen.queryByText(WIFI_BANNER)).toBeNull();
+  test('appears off Wi-Fi', () => {
+    expect(screen.getByText(WIFI_BANNER)).toBeOnTheScreen();
+  });
+
+  test('disappears when Wi-Fi returns', () => {
+    act(() => app.wifi.setIsOnWifi(true));
+
+    expect(screen.queryByText(WIFI_BANNER)).toBeNull();
+  });
 });
 
 test("tapping the connected host's row opens Player on the same stream", async () => {

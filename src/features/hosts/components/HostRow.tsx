@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { formatAddress } from '@/features/pairing/address';
+import { formatAddress } from '@/services/socket-address';
 import { colors, spacing } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { Icon } from '@/ui/Icon';
@@ -55,7 +55,7 @@ export function HostRow({
             onPress={onForget}
           >
             <Icon name="trash-outline" color="background" size={20} />
-            <AppText variant="captionStrong" color="background" isFixedWidth>
+            <AppText variant="captionStrong" color="background" isFontScaleLimited>
               Forget
             </AppText>
           </ScalePressable>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAddress } from '@/features/pairing/address';
+import { formatAddress } from '@/services/socket-address';
 import { sizes, spacing } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { IconTile } from '@/ui/IconTile';
@@ -26,12 +26,12 @@ export function HostSummary({ host, statusText, isConnected }: HostSummaryProps)
           <AppText
             variant="caption"
             color={isConnected ? 'primary' : 'onSurfaceVariant'}
-            isFixedWidth
+            isFontScaleLimited
           >
             {statusText}
           </AppText>
         </View>
-        <AppText variant="monoCaption" color="onSurfaceMuted" isFixedWidth>
+        <AppText variant="monoCaption" color="onSurfaceMuted" isFontScaleLimited>
           {formatAddress(host)}
         </AppText>
       </View>

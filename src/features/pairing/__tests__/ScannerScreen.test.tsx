@@ -13,6 +13,8 @@ import {
 
 jest.mock('expo-haptics');
 
+const TOAST_EXIT_MS = 500;
+
 describe('a valid code that the camera reports repeatedly', () => {
   let app;
 
@@ -50,7 +52,7 @@ test('the toast stays while an invalid code is in view', async () => {
   await advanceTimeMs(2000);
   await showCode('Table 12');
   await advanceTimeMs(1000);
-  await advanceTimeMs(500);
+  await advanceTimeMs(TOAST_EXIT_MS);
 
   expect(screen.getByText('Not a pairing code')).toBeOnTheScreen();
 });
@@ -60,7 +62,7 @@ test('the toast hides after the invalid code has left the view', async () => {
   await scanCode('Table 12');
 
   await advanceTimeMs(2500);
-  await advanceTimeMs(500);
+  await advanceTimeMs(TOAST_EXIT_MS);
 
   expect(screen.queryByText('Not a pairing code')).toBeNull();
 });

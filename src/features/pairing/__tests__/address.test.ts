@@ -67,8 +67,14 @@ describe('splitAddress', () => {
     'http://192.168.1.20:47810/',
     'HTTP://192.168.1.20:47810/status',
     '192.168.1.20：47810',
+    '192.168.1.20\n47810',
+    '192.168.1.20:47810.',
   ])('splits %j', (text) => {
     expect(splitAddress(text)).toEqual({ ipText: '192.168.1.20', portText: '47810' });
+  });
+
+  test.each(['192.168.1.20:', 'http://192.168.1.20/'])('gives an empty port for %j', (text) => {
+    expect(splitAddress(text)).toEqual({ ipText: '192.168.1.20', portText: '' });
   });
 
   test.each(['192.168.1.20', 'http:', 'studio.local:47810'])('does not split %j', (text) => {

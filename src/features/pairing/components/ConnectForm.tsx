@@ -36,10 +36,8 @@ export function ConnectForm(): ReactElement {
   function handleIpChange(text: string): void {
     setIsEditingIp(true);
     const parts = splitAddress(text);
-    dispatch(
-      addressDraftEdited({ ipText: parts?.ipText ?? text, portText: parts?.portText || portText }),
-    );
-    if (parts?.portText === '') portInputRef.current?.focus();
+    dispatch(addressDraftEdited(parts ?? { ipText: text }));
+    if (parts) portInputRef.current?.focus();
   }
 
   function handlePortChange(text: string): void {

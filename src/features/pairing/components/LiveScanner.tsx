@@ -46,10 +46,10 @@ export function LiveScanner({ onCameraError }: { onCameraError(): void }): React
           <ScanFrame size={frameSize} color={isErrorVisible ? 'warning' : 'primary'} />
         </View>
         <View style={styles.instructions}>
-          <AppText role="heading" variant="heading" isCentered isFixedWidth>
+          <AppText role="heading" variant="heading" isCentered isFontScaleLimited>
             Point at the plugin window
           </AppText>
-          <AppText variant="caption" isCentered isFixedWidth>
+          <AppText variant="caption" isCentered isFontScaleLimited>
             It pairs as soon as the code is in the frame.
           </AppText>
         </View>

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { getCustomName } from '@/features/hosts/host-name';
 import { type Host, hostRenamed } from '@/features/hosts/hosts-slice';
+import { formatAddress } from '@/services/socket-address';
 import { useAppDispatch } from '@/store/hooks';
 import { PillButton } from '@/ui/PillButton';
 
-import { formatAddress } from '../address';
 import { HostFormLayout } from './HostFormLayout';
 
 export function RenameForm({ host }: { host: Host }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const defaultName = formatAddress(host);
-  const [nameText, setNameText] = useState(host.name === defaultName ? '' : host.name);
+  const [nameText, setNameText] = useState(getCustomName(host));
 
   function saveName(): void {
     dispatch(hostRenamed(host, nameText));
@@ -27,7 +27,7 @@ export function RenameForm({ host }: { host: Host }): ReactElement {
       portField={{ value: String(host.port), readOnly: true }}
       nameField={{
         value: nameText,
-        placeholder: defaultName,
+        placeholder: formatAddress(host),
         autoFocus: true,
         returnKeyType: 'done',
         onChangeText: setNameText,

@@ -34,11 +34,17 @@ describe('while playing', () => {
     ]);
   });
 
-  test('Mute and Unmute control the output', async () => {
+  test('Mute silences the output', async () => {
     await pressControl('Mute');
+
     expect(app.sink.isMuted).toBe(true);
+  });
+
+  test('Unmute restores the output', async () => {
+    await pressControl('Mute');
 
     await pressControl('Unmute');
+
     expect(app.sink.isMuted).toBe(false);
   });
 
@@ -89,9 +95,14 @@ describe('while playing', () => {
     expect(screen.getByText('Pair a computer')).toBeOnTheScreen();
   });
 
+  test('an interruption is explained', () => {
+    act(() => app.sink.emit('interruption_began'));
+
+    expect(screen.getByText('Paused for a call or other audio')).toBeOnTheScreen();
+  });
+
   test('Resume ends an interruption', async () => {
     act(() => app.sink.emit('interruption_began'));
-    expect(screen.getByText('Paused for a call or other audio')).toBeOnTheScreen();
 
     await pressControl('Resume');
 

@@ -38,14 +38,14 @@ export function BufferSelector({
             <AppText
               variant="label"
               color={isSelected ? 'primary' : 'onSurfaceVariant'}
-              isFixedWidth
+              isFontScaleLimited
             >
               {BUFFER_LABELS[bufferMs]}
             </AppText>
             <AppText
               variant="monoMicro"
               color={isSelected ? 'primary' : 'onSurfaceMuted'}
-              isFixedWidth
+              isFontScaleLimited
             >
               {bufferMs} ms
             </AppText>

@@ -27,18 +27,18 @@ function Readout({ label, value, unit, color }: ReadoutProps): ReactElement {
       aria-label={`${label}: ${isConnected ? `${value} ${unit}` : 'not available'}`}
       style={styles.readout}
     >
-      <AppText variant="overline" color="onSurfaceMuted" isFixedWidth>
+      <AppText variant="overline" color="onSurfaceMuted" isFontScaleLimited>
         {label}
       </AppText>
       <View style={styles.valueLine}>
         <AppText
           variant={isCompact ? 'monoBody' : 'monoTitle'}
           color={isConnected ? color : 'onSurfaceMuted'}
-          isFixedWidth
+          isFontScaleLimited
         >
           {isConnected ? value : '–'}
         </AppText>
-        <AppText variant="monoMicro" color="onSurfaceMuted" isFixedWidth>
+        <AppText variant="monoMicro" color="onSurfaceMuted" isFontScaleLimited>
           {unit}
         </AppText>
       </View>

@@ -41,7 +41,7 @@ export function RoundControl({ icon, label, variant, onPress }: RoundControlProp
       >
         <Icon name={icon} color={iconColor} size={Math.round(diameter * ICON_SIZE_RATIO)} />
       </LinearGradient>
-      <AppText variant="caption" color="onSurfaceVariant" isFixedWidth>
+      <AppText variant="caption" color="onSurfaceVariant" isFontScaleLimited>
         {label}
       </AppText>
     </ScalePressable>

@@ -64,10 +64,10 @@ export function SessionBar(): ReactElement | null {
           <Icon name={icon} color={color} size={STATE_ICON_SIZE} />
         )}
         <View style={styles.text}>
-          <AppText variant="heading" numberOfLines={1} isFixedWidth>
+          <AppText variant="heading" numberOfLines={1} isFontScaleLimited>
             {hostName}
           </AppText>
-          <AppText variant="caption" color={color} numberOfLines={2} isFixedWidth>
+          <AppText variant="caption" color={color} numberOfLines={2} isFontScaleLimited>
             {isPlaying ? `${summary} · ${delayMs} ms` : summary}
           </AppText>
         </View>

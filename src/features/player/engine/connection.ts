@@ -13,7 +13,9 @@ const PING_INTERVAL_MS = 2000;
 /** `retries` resets only after this long, so that a stream that keeps closing ends in `failed`. */
 const STABLE_STREAM_MS = 5000;
 
-interface ConnectionHandlers {
+interface ConnectionOptions {
+  endpoint: Endpoint;
+  isReconnect: boolean;
   onStatus(status: PluginStatus): void;
   /** The handler closes the connection. */
   onFailure(error: SessionError): void;
@@ -32,13 +34,13 @@ export class Connection {
   constructor(
     private readonly services: EngineServices,
     private readonly store: AppStore,
-    private readonly endpoint: Endpoint,
-    private readonly handlers: ConnectionHandlers,
+    private readonly options: ConnectionOptions,
   ) {
-    this.statusClient = new StatusClient(services, endpoint);
+    this.statusClient = new StatusClient(services, options.endpoint);
     this.cancelStatusCheck = startStatusCheck(services, this.statusClient, {
+      hasPermission: options.isReconnect,
       onSuccess: (status) => void this.handleStatus(status),
-      onFailure: handlers.onFailure,
+      onFailure: options.onFailure,
     });
   }
 
@@ -59,7 +61,7 @@ export class Connection {
 
   private async handleStatus(status: PluginStatus): Promise<void> {
     this.reportRoundTrip(status);
-    this.handlers.onStatus(status);
+    this.options.onStatus(status);
     // Audio that arrived before the output runs would stay in the queue as extra delay.
     await this.services.sink.setSampleRate(status.sampleRate);
     if (this.isClosed) return;
@@ -68,12 +70,12 @@ export class Connection {
   }
 
   private startStream({ sampleRate, sessionToken }: PluginStatus): void {
-    const playback = new Playback(this.services, this.store, sampleRate);
+    const playback = new Playback(this.services, this.store, sampleRate, this.options.isReconnect);
     this.playback = playback;
     this.stream = openStream(
       this.services,
-      { ...this.endpoint, sessionToken },
-      { onPacket: (packet) => playback.playPacket(packet), onFailure: this.handlers.onFailure },
+      { ...this.options.endpoint, sessionToken },
+      { onPacket: (packet) => playback.playPacket(packet), onFailure: this.options.onFailure },
     );
     this.cancelStabilityTimer = this.services.scheduler.startTimer(STABLE_STREAM_MS, () =>
       this.store.dispatch(sessionActions.streamStabilized()),

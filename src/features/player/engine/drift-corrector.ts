@@ -29,8 +29,8 @@ function spliceSamples(samples: Float32Array, startIndex: number, shift: number)
 /**
  * Compensates for the difference between the sender's and the phone's sample clocks.
  *
- * Network delay only ever lowers the queue depth, so the maximum depth over a window measures the
- * clock difference alone. The mean would mistake jitter for drift.
+ * A delayed packet finds a lower queue depth, so the maximum depth over a window follows the clocks
+ * alone. The mean would mistake jitter for drift.
  */
 export class DriftCorrector {
   /** The maximum of depth minus target over the last complete window. */
@@ -38,6 +38,11 @@ export class DriftCorrector {
 
   private windowFrameCount = 0;
   private windowMaxErrorFrameCount = -Infinity;
+  /**
+   * An excess in the first window is not drift: the first packet was delayed, and its backlog added
+   * to the depth. It is kept until the next silence, so that the audio stays bit-exact.
+   */
+  private startExcessFrameCount: number | null = null;
   /** Frames still to remove, or to insert if negative. */
   private excessFrameCount = 0;
   /** The earliest index in the next packet at which a splice may start. */
@@ -54,13 +59,24 @@ export class DriftCorrector {
     this.depthErrorFrameCount = this.windowMaxErrorFrameCount;
     this.windowFrameCount = 0;
     this.windowMaxErrorFrameCount = -Infinity;
-    if (Math.abs(this.depthErrorFrameCount) >= convertMsToFrames(TOLERANCE_MS, this.sampleRate)) {
-      this.excessFrameCount = this.depthErrorFrameCount;
+
+    const toleranceFrameCount = convertMsToFrames(TOLERANCE_MS, this.sampleRate);
+    const hasExcess = this.depthErrorFrameCount >= toleranceFrameCount;
+    this.startExcessFrameCount ??= hasExcess ? this.depthErrorFrameCount : 0;
+
+    const driftFrameCount = this.depthErrorFrameCount - this.startExcessFrameCount;
+    const isCorrecting = this.excessFrameCount !== 0;
+    if (isCorrecting || Math.abs(driftFrameCount) >= toleranceFrameCount) {
+      this.excessFrameCount = driftFrameCount;
     }
   }
 
   /** Returns `frames` itself unless a correction is due. */
   correctFrames(frames: StereoFrames, isSilent: boolean): StereoFrames {
+    if (isSilent && this.startExcessFrameCount) {
+      this.excessFrameCount += this.startExcessFrameCount;
+      this.startExcessFrameCount = 0;
+    }
     if (this.excessFrameCount === 0) return frames;
     return isSilent ? this.resizeSilence(frames.left.length) : this.spliceFrames(frames);
   }

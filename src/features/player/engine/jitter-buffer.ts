@@ -12,12 +12,12 @@
  */
 import type { AudioSink, StereoFrames } from '@/services/audio-sink';
 
-import type { AudioPacket } from '../protocol/packet-format';
 import { DriftCorrector } from './drift-corrector';
 import { Fade } from './fade';
 import { clampSamples, convertMsToFrames, createSilence, FADE_MS, sliceFrames } from './frames';
 import { isSilentPacket } from './levels';
 import { UnderrunRecovery } from './underrun-recovery';
+import type { AudioPacket } from '../protocol/packet-format';
 
 /** After an underrun, the first frame kept is due this far ahead: one block of the output. */
 const RECOVERY_LEAD_MS = 10;
@@ -42,18 +42,18 @@ export class JitterBuffer {
   private targetFrameCount: number;
   private fade: Fade;
   private drift: DriftCorrector;
-  /** False while the sender is paused, and until the queue has refilled after an underrun. */
+  /** False while the sender is paused or silent, and until the queue refills after an underrun. */
   private isUnderrunAudible = false;
 
   constructor(private readonly options: JitterBufferOptions) {
     this.phase = { name: options.shouldFadeIn ? 'resyncing' : 'starting' };
-    this.targetFrameCount = this.countFrames(options.targetDepthMs);
-    this.fade = new Fade(this.countFrames(FADE_MS));
+    this.targetFrameCount = this.convertToFrames(options.targetDepthMs);
+    this.fade = new Fade(this.convertToFrames(FADE_MS));
     this.drift = new DriftCorrector(options.sampleRate);
   }
 
   setTargetDepthMs(targetDepthMs: number): void {
-    const targetFrameCount = this.countFrames(targetDepthMs);
+    const targetFrameCount = this.convertToFrames(targetDepthMs);
     if (targetFrameCount === this.targetFrameCount) return;
     this.targetFrameCount = targetFrameCount;
     if (this.phase.name === 'playing') this.phase = { name: 'fading_out' };
@@ -96,7 +96,7 @@ export class JitterBuffer {
     const isWriting = this.phase.name === 'playing' || this.phase.name === 'fading_out';
     if (packet.isDiscontinuity) {
       this.phase = { name: 'starting' };
-    } else if (isWriting && depthFrameCount < this.countFrames(FADE_MS)) {
+    } else if (isWriting && depthFrameCount < this.convertToFrames(FADE_MS)) {
       if (this.isUnderrunAudible) this.options.onDropout();
       this.isUnderrunAudible = false;
       this.phase = { name: 'recovering', recovery: new UnderrunRecovery(this.options.sampleRate) };
@@ -107,7 +107,7 @@ export class JitterBuffer {
 
   /** A momentarily low depth is a stall, so a deficit is judged by the window's maximum. */
   private isFarFromTarget(depthFrameCount: number): boolean {
-    const thresholdFrameCount = this.countFrames(RESYNC_THRESHOLD_MS);
+    const thresholdFrameCount = this.convertToFrames(RESYNC_THRESHOLD_MS);
     return (
       depthFrameCount - this.targetFrameCount > thresholdFrameCount ||
       this.drift.depthErrorFrameCount < -thresholdFrameCount
@@ -116,7 +116,7 @@ export class JitterBuffer {
 
   /** Starts at unity gain, so that the first transient is intact. */
   private startPlayback(packet: AudioPacket, depthFrameCount: number): void {
-    this.fade = new Fade(this.countFrames(FADE_MS));
+    this.fade = new Fade(this.convertToFrames(FADE_MS));
     this.drift = new DriftCorrector(this.options.sampleRate);
     this.isUnderrunAudible = !isSilentPacket(packet);
     this.padQueue(depthFrameCount, this.targetFrameCount);
@@ -125,7 +125,7 @@ export class JitterBuffer {
 
   private continuePlayback(packet: AudioPacket, depthFrameCount: number): void {
     const isSilent = isSilentPacket(packet);
-    const hasRefilled = depthFrameCount > this.countFrames(2 * RECOVERY_LEAD_MS);
+    const hasRefilled = depthFrameCount > this.convertToFrames(2 * RECOVERY_LEAD_MS);
     if (isSilent) this.isUnderrunAudible = false;
     else if (hasRefilled) this.isUnderrunAudible = true;
 
@@ -156,7 +156,7 @@ export class JitterBuffer {
     recovery: UnderrunRecovery,
   ): void {
     const leadFrameCount = recovery.getLeadFrameCount(depthFrameCount);
-    const lateFrameCount = Math.max(0, this.countFrames(RECOVERY_LEAD_MS) - leadFrameCount);
+    const lateFrameCount = Math.max(0, this.convertToFrames(RECOVERY_LEAD_MS) - leadFrameCount);
     if (lateFrameCount < packet.left.length) {
       this.padQueue(depthFrameCount, leadFrameCount + lateFrameCount);
       this.writeFadeIn(sliceFrames(packet, lateFrameCount));
@@ -183,7 +183,7 @@ export class JitterBuffer {
     this.options.sink.write(frames);
   }
 
-  private countFrames(durationMs: number): number {
+  private convertToFrames(durationMs: number): number {
     return convertMsToFrames(durationMs, this.options.sampleRate);
   }
 }

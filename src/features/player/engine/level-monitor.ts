@@ -1,8 +1,8 @@
 import type { CancelTimer, Scheduler } from '@/services/scheduler';
 
-import type { AudioPacket } from '../protocol/packet-format';
 import { convertFramesToMs } from './frames';
 import { convertToDbfs, type Levels } from './levels';
+import type { AudioPacket } from '../protocol/packet-format';
 
 /** The meter interpolates its release between updates on the UI thread. */
 const UPDATE_INTERVAL_MS = 40;

@@ -1,7 +1,7 @@
 import type { SampleRate } from '@/services/audio-sink';
-import { InactivityTimer } from '@/services/inactivity-timer';
 import type { EngineServices } from '@/services/services';
 import type { AppStore } from '@/store/store';
+import { InactivityTimer } from '@/utils/inactivity-timer';
 
 import type { AudioPacket } from '../protocol/packet-format';
 import { sessionActions } from '../session-slice';
@@ -22,6 +22,7 @@ export class Playback {
     private readonly services: EngineServices,
     private readonly store: AppStore,
     private sampleRate: SampleRate,
+    isReconnect: boolean,
   ) {
     this.levelMonitor = new LevelMonitor(services.scheduler, (levels) => {
       if (this.isAppVisible()) store.dispatch(sessionActions.levelsMeasured(levels));
@@ -29,7 +30,6 @@ export class Playback {
     this.silenceTimer = new InactivityTimer(services.scheduler, SILENCE_TIMEOUT_MS, () =>
       store.dispatch(sessionActions.silenceDetected()),
     );
-    const isReconnect = store.getState().session.retries > 0;
     this.jitterBuffer = this.createJitterBuffer({ shouldFadeIn: isReconnect });
   }
 

@@ -25,7 +25,8 @@ export class SessionController {
   private cancelBackoff: (() => void) | null = null;
   /** Incremented when an attempt is cancelled, so that code after an `await` can detect that. */
   private attemptId = 0;
-  private isHostSaved = false;
+  /** A status check of this session has succeeded. */
+  private hasConnected = false;
 
   constructor(
     private readonly services: EngineServices,
@@ -95,7 +96,7 @@ export class SessionController {
 
   private startSession(options: SessionOptions): void {
     this.releaseResources();
-    this.isHostSaved = false;
+    this.hasConnected = false;
     this.services.sink.mute(options.muted);
     this.store.dispatch(sessionActions.sessionStarted(options));
     void this.startAttempt();
@@ -115,7 +116,9 @@ export class SessionController {
     if (attemptId !== this.attemptId) return;
     if (!isOutputRunning) return this.beginInterruption();
 
-    this.connection = new Connection(this.services, this.store, target, {
+    this.connection = new Connection(this.services, this.store, {
+      endpoint: target,
+      isReconnect: this.hasConnected,
       onStatus: (status) => this.handleStatus(status),
       onFailure: (error) => this.handleFailure(error),
     });
@@ -125,8 +128,8 @@ export class SessionController {
   private handleStatus(status: PluginStatus): void {
     this.store.dispatch(sessionActions.statusCheckSucceeded(status));
     const { target } = this.session;
-    if (this.isHostSaved || !target) return;
-    this.isHostSaved = true;
+    if (this.hasConnected || !target) return;
+    this.hasConnected = true;
     this.store.dispatch(hostConnected(target));
   }
 

@@ -16,7 +16,9 @@ const RETRY_INTERVAL_MS = 500;
 const IMMEDIATE_FAILURE_MS = 500;
 const DENIAL_FAILURE_COUNT = 4;
 
-interface StatusCheckHandlers {
+interface StatusCheckOptions {
+  /** An earlier check has succeeded, so the first failure is final. */
+  hasPermission: boolean;
   onSuccess(status: PluginStatus): void;
   onFailure(error: SessionError): void;
 }
@@ -25,7 +27,7 @@ interface StatusCheckHandlers {
 export function startStatusCheck(
   { appState, scheduler }: EngineServices,
   client: StatusClient,
-  handlers: StatusCheckHandlers,
+  options: StatusCheckOptions,
 ): () => void {
   let immediateFailureCount = 0;
   let wasInactiveDuringRequest = false;
@@ -38,7 +40,7 @@ export function startStatusCheck(
     const startTimeMs = scheduler.getTimeMs();
     wasInactiveDuringRequest = appState.getState() === 'inactive';
     client.requestStatus({
-      onSuccess: handlers.onSuccess,
+      onSuccess: options.onSuccess,
       onFailure: (error) => handleFailure(error, scheduler.getTimeMs() - startTimeMs),
     });
   }
@@ -49,11 +51,12 @@ export function startStatusCheck(
     const isPossibleDenial =
       error === 'no_route' && elapsedMs < IMMEDIATE_FAILURE_MS && appState.getState() === 'active';
 
-    if (isBlockedByPrompt) immediateFailureCount = 0;
-    else if (isPossibleDenial) immediateFailureCount += 1;
-    else return handlers.onFailure(error === 'no_route' ? 'unreachable' : error);
+    if (options.hasPermission || !(isBlockedByPrompt || isPossibleDenial)) {
+      return options.onFailure(error === 'no_route' ? 'unreachable' : error);
+    }
 
-    if (immediateFailureCount === DENIAL_FAILURE_COUNT) handlers.onFailure('perm_denied');
+    immediateFailureCount = isBlockedByPrompt ? 0 : immediateFailureCount + 1;
+    if (immediateFailureCount === DENIAL_FAILURE_COUNT) options.onFailure('perm_denied');
     else cancelRetry = scheduler.startTimer(RETRY_INTERVAL_MS, sendRequest);
   }
 

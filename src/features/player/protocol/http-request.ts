@@ -1,7 +1,4 @@
-import { formatAddress } from '@/features/pairing/address';
-import type { SocketAddress } from '@/services/tcp-sockets';
-
-export const REPLY_TIMEOUT_MS = 3000;
+import { formatAddress, type SocketAddress } from '@/services/socket-address';
 
 export type RequestError = 'unreachable' | 'timeout' | 'refused' | 'bad_version';
 

@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+
 import { HTTPParser } from 'http-parser-js';
 
 import type { RequestError } from './http-request';

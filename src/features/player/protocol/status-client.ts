@@ -3,9 +3,11 @@ import type { CancelTimer } from '@/services/scheduler';
 import type { NetworkServices } from '@/services/services';
 import type { SocketCloseReason, TcpSocket } from '@/services/tcp-sockets';
 
-import { type Endpoint, formatRequest, REPLY_TIMEOUT_MS, type RequestError } from './http-request';
+import { type Endpoint, formatRequest, type RequestError } from './http-request';
 import { ReplyParser, type ReplyProgress } from './reply-parser';
 import { parseStatusReply } from './status-reply';
+
+const REPLY_TIMEOUT_MS = 3000;
 
 export interface PluginStatus {
   sampleRate: SampleRate;

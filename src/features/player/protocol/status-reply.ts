@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
-import {
-  hasOtherVersion,
-  parseJson,
-  PROTOCOL_VERSION,
-  tokenSchema,
-} from '@/features/pairing/schemas';
 import { CHANNEL_COUNT, isSampleRate, type SampleRate } from '@/services/audio-sink';
+import { parseJson } from '@/utils/parse-json';
+
+import { hasOtherVersion, PROTOCOL_VERSION, tokenSchema } from './fields';
 
 const statusSchema = z.object({
   v: z.literal(PROTOCOL_VERSION),

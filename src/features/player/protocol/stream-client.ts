@@ -1,10 +1,13 @@
-import { InactivityTimer } from '@/services/inactivity-timer';
 import type { NetworkServices } from '@/services/services';
+import { InactivityTimer } from '@/utils/inactivity-timer';
 
-import { type Endpoint, formatRequest, REPLY_TIMEOUT_MS, type RequestError } from './http-request';
+import { type Endpoint, formatRequest, type RequestError } from './http-request';
 import { PacketDecoder } from './packet-decoder';
 import type { AudioPacket } from './packet-format';
 import { ReplyParser } from './reply-parser';
+
+/** Six missed heartbeats. */
+const INACTIVITY_TIMEOUT_MS = 3000;
 
 interface StreamHandlers {
   onPacket(packet: AudioPacket): void;
@@ -31,7 +34,7 @@ export function openStream(
   });
 
   // Only body bytes extend this timer, so it also limits the time for the whole head.
-  const inactivityTimer = new InactivityTimer(scheduler, REPLY_TIMEOUT_MS, () =>
+  const inactivityTimer = new InactivityTimer(scheduler, INACTIVITY_TIMEOUT_MS, () =>
     failStream('timeout'),
   );
   inactivityTimer.recordActivity();

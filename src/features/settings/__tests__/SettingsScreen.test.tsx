@@ -25,7 +25,9 @@ test('after a relaunch the next stream uses the saved default buffer', async () 
 
   await startPlaying(app.plugin);
 
-  expect(app.sink.getWrittenSamples('left').findIndex((sample) => sample !== 0)).toBe(600 * 48);
+  expect(app.sink.getWrittenSamples('left').findIndex((sample) => sample !== 0)).toBe(
+    0.6 * app.sink.sampleRate,
+  );
 });
 
 test('by default the screen is not kept awake', async () => {

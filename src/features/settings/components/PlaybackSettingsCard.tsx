@@ -38,8 +38,8 @@ export function PlaybackSettingsCard(): ReactElement {
         accessory={
           <Toggle
             label={KEEP_AWAKE_LABEL}
-            isEnabled={keepAwake}
-            onChange={(isEnabled) => dispatch(keepAwakeChanged(isEnabled))}
+            isChecked={keepAwake}
+            onChange={(isChecked) => dispatch(keepAwakeChanged(isChecked))}
           />
         }
       />

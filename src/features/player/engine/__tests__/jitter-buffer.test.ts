@@ -109,15 +109,18 @@ test('a depth error under 20 ms is not corrected', () => {
 test.each([
   ['excess', (player) => player.receivePacket({ frameCount: 50 * FRAMES_PER_MS })],
   ['deficit', (player) => player.renderMs(50)],
-])('a depth %s of 50 ms is corrected in one step during silence', (_description, createError) => {
-  const player = createPlayer();
-  player.streamMs(500);
+])(
+  'a depth %s of 50 ms is removed during silence, faster than splicing could',
+  (_description, createError) => {
+    const player = createPlayer();
+    player.streamMs(500);
 
-  createError(player);
-  player.streamMs(16_000, { sample: 0 });
+    createError(player);
+    player.streamMs(16_000, { sample: 0 });
 
-  expect(player.getDepthMs()).toBe(150);
-});
+    expect(player.getDepthMs()).toBe(150);
+  },
+);
 
 test.each([
   [NaN, 0],

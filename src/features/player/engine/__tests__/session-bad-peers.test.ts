@@ -95,5 +95,5 @@ test('audio at ten times real time keeps the queue within 120 ms of the target',
   await engine.connectToPlugin();
   await engine.advanceTimeMs(5000);
 
-  expect(engine.sink.getDepthFrameCount() / 48).toBeLessThanOrEqual(420);
+  expect(engine.sink.getDepthMs()).toBeLessThanOrEqual(420);
 });

@@ -115,7 +115,7 @@ test('a buffer change sets the depth of the queue', async () => {
   engine.controller.setBufferMs(600);
   await engine.advanceTimeMs(100);
 
-  expect(engine.sink.getDepthFrameCount() / 48).toBe(610);
+  expect(engine.sink.getDepthMs()).toBe(610);
 });
 
 test('a sample rate change mid-stream switches the output', () => {
@@ -129,7 +129,7 @@ test('a sample rate change mid-stream starts again at the target depth', () => {
 
   sendPacket({ sampleRate: 44100, frameCount: 441 });
 
-  expect(engine.sink.getDepthFrameCount() / 44.1).toBeCloseTo(310);
+  expect(engine.sink.getDepthMs()).toBeCloseTo(310);
 });
 
 test('failing pings do not stop audio that is still arriving', async () => {

@@ -1,4 +1,4 @@
-import type { CancelTimer, Scheduler } from './scheduler';
+import type { CancelTimer, Scheduler } from '@/services/scheduler';
 
 /**
  * Calls `onTimeout` once `timeoutMs` have passed since the last `recordActivity`. Recording only
