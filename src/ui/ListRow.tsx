@@ -74,7 +74,11 @@ export function NavigationRow(props: ActionRowProps): ReactElement {
   return (
     <ActionRow
       {...props}
-      accessory={<Icon name="chevron-forward" color="onSurfaceMuted" size={16} />}
+      accessory={
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" color="onSurfaceMuted" size={16} />
+        </View>
+      }
     />
   );
 }
@@ -96,5 +100,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  // The glyph is half as wide as its box.
+  chevron: { marginHorizontal: -spacing.xs },
   pressed: { backgroundColor: colors.surfaceRaised },
 });

@@ -6,6 +6,7 @@ import { sizes, spacing } from '@/theme/tokens';
 import { AppText } from '@/ui/AppText';
 import { IconTile } from '@/ui/IconTile';
 
+import { getCustomName } from '../host-name';
 import type { Host } from '../hosts-slice';
 
 export interface HostSummaryProps {
@@ -15,6 +16,17 @@ export interface HostSummaryProps {
 }
 
 export function HostSummary({ host, statusText, isConnected }: HostSummaryProps): ReactElement {
+  // The default name is the address, so the status takes the second line instead of a repetition.
+  const hasCustomName = getCustomName(host) !== '';
+  const status = (
+    <AppText
+      variant="caption"
+      color={isConnected ? 'primary' : 'onSurfaceVariant'}
+      isFontScaleLimited
+    >
+      {statusText}
+    </AppText>
+  );
   return (
     <View style={styles.summary}>
       <IconTile icon="desktop-outline" size={sizes.touchTarget} isAccented={isConnected} />
@@ -23,17 +35,15 @@ export function HostSummary({ host, statusText, isConnected }: HostSummaryProps)
           <AppText variant="heading" numberOfLines={2} style={styles.name}>
             {host.name}
           </AppText>
-          <AppText
-            variant="caption"
-            color={isConnected ? 'primary' : 'onSurfaceVariant'}
-            isFontScaleLimited
-          >
-            {statusText}
-          </AppText>
+          {hasCustomName && status}
         </View>
-        <AppText variant="monoCaption" color="onSurfaceMuted" isFontScaleLimited>
-          {formatAddress(host)}
-        </AppText>
+        {hasCustomName ? (
+          <AppText variant="monoCaption" color="onSurfaceMuted" isFontScaleLimited>
+            {formatAddress(host)}
+          </AppText>
+        ) : (
+          status
+        )}
       </View>
     </View>
   );
@@ -49,5 +59,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: spacing.xxs },
   nameLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

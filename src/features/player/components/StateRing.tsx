@@ -67,7 +67,7 @@ export function StateRing({ state }: { state: SessionState }): ReactElement {
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
-    minHeight: 220,
+    minHeight: 200,
     maxHeight: 390,
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,7 +9,7 @@ import { Toast } from '@/ui/Toast';
 
 const MESSAGES: Record<StorageError, string> = {
   load_failed: "Couldn't open your saved computers, so changes won't be kept. Restart Foldback.",
-  save_failed: "Couldn't save your changes. Free up some space, and Foldback will try again.",
+  save_failed: "Couldn't save your changes. Free up some space on this phone.",
 };
 
 export function StorageErrorToast(): ReactElement | null {
