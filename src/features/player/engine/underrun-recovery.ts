@@ -2,8 +2,11 @@ import { convertMsToFrames } from './frames';
 
 /** The sender has no backlog if the lead has not grown over this much received audio. */
 const PROGRESS_TIMEOUT_MS = 100;
-/** A larger drop of the lead is a second stall, from which progress is measured again. */
-const SECOND_STALL_MS = 50;
+/**
+ * A larger drop of the lead is a second stall, from which progress is measured again. A link of
+ * twice real time makes up for a smaller drop within the progress timeout.
+ */
+const SECOND_STALL_MS = 30;
 /** Bounds the silence when a coarse output clock keeps resembling a second stall. */
 const MAX_DISCARDED_MS = 5000;
 

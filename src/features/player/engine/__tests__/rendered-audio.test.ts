@@ -120,6 +120,24 @@ describe.each([
   });
 });
 
+test('a short second stall on a slow link does not change the delay', () => {
+  const stalls = [
+    { startMs: 2852, durationMs: 389 },
+    { startMs: 3266, durationMs: 63 },
+  ];
+  const trace = createTrace({
+    durationSec: 5,
+    sampleRate: 44100,
+    packetFrameCount: 512,
+    linkSpeedRatio: 2,
+    stalls,
+  });
+
+  const report = simulateTrace(trace, { bufferMs: 300 });
+
+  expect(report.maxDelayMs).toBe(report.minDelayMs);
+});
+
 describe('one second of mute', () => {
   const controlChanges = [
     { timeMs: 1000, isMuted: true },
