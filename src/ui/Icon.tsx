@@ -15,7 +15,7 @@ export function Icon({ name, color = 'onSurface', size = sizes.icon }: IconProps
   return renderGlyph({ name, color: colors[color], size });
 }
 
-/** Also Paper's icon renderer. Paper types an icon's name as any string. */
+/** Also Paper's icon renderer. Paper's type for `name` is `string`. */
 export function renderGlyph(props: { name: string; color?: string; size: number }): ReactElement {
   return (
     <Ionicons aria-hidden name={props.name as IconName} color={props.color} size={props.size} />

@@ -94,24 +94,20 @@ export class JitterBuffer {
 
   private updatePhase(packet: AudioPacket, depthFrameCount: number): void {
     const isWriting = this.phase.name === 'playing' || this.phase.name === 'fading_out';
-    if (packet.isDiscontinuity) {
+    const thresholdFrameCount = this.convertToFrames(RESYNC_THRESHOLD_MS);
+    const hasExcess = depthFrameCount - this.targetFrameCount > thresholdFrameCount;
+    // A momentarily low depth is a stall, so a deficit is judged by the window's maximum.
+    const hasDeficit = this.drift.depthErrorFrameCount < -thresholdFrameCount;
+
+    if (packet.isDiscontinuity && !hasExcess) {
       this.phase = { name: 'starting' };
     } else if (isWriting && depthFrameCount < this.convertToFrames(FADE_MS)) {
       if (this.isUnderrunAudible) this.options.onDropout();
       this.isUnderrunAudible = false;
       this.phase = { name: 'recovering', recovery: new UnderrunRecovery(this.options.sampleRate) };
-    } else if (isWriting && this.isFarFromTarget(depthFrameCount)) {
+    } else if (isWriting && (hasExcess || hasDeficit)) {
       this.phase = { name: 'fading_out' };
     }
-  }
-
-  /** A momentarily low depth is a stall, so a deficit is judged by the window's maximum. */
-  private isFarFromTarget(depthFrameCount: number): boolean {
-    const thresholdFrameCount = this.convertToFrames(RESYNC_THRESHOLD_MS);
-    return (
-      depthFrameCount - this.targetFrameCount > thresholdFrameCount ||
-      this.drift.depthErrorFrameCount < -thresholdFrameCount
-    );
   }
 
   /** Starts at unity gain, so that the first transient is intact. */

@@ -88,12 +88,18 @@ test.each([NaN, Infinity])('samples of %d never reach the sink', async (sample) 
   expect(engine.sink.getWrittenSamples('right').every(Number.isFinite)).toBe(true);
 });
 
-test('audio at ten times real time keeps the queue within 120 ms of the target', async () => {
-  engine.plugin.replyOverrides['/stream'] = (socket) =>
-    sendRepeatedly(socket, STREAM_HEAD, encodeConstantPacket(), 1);
+test.each([
+  ['continuous audio', false],
+  ['audio that flags every packet as a discontinuity', true],
+])(
+  '%s at ten times real time keeps the queue within 120 ms of the target',
+  async (_description, isDiscontinuity) => {
+    engine.plugin.replyOverrides['/stream'] = (socket) =>
+      sendRepeatedly(socket, STREAM_HEAD, encodeConstantPacket({ isDiscontinuity }), 1);
 
-  await engine.connectToPlugin();
-  await engine.advanceTimeMs(5000);
+    await engine.connectToPlugin();
+    await engine.advanceTimeMs(5000);
 
-  expect(engine.sink.getDepthMs()).toBeLessThanOrEqual(420);
-});
+    expect(engine.sink.getDepthMs()).toBeLessThanOrEqual(420);
+  },
+);
