@@ -97,6 +97,15 @@ test('after any event order a session settles, with a stream only if it is conne
     expect(streams).toHaveLength(expectedStreamCounts[isInterrupted ? 'interrupted' : state]);
   }));
 
+test('after any event order only a connected session holds sockets, and at most two', () =>
+  checkEventOrders(async (engine) => {
+    engine.appState.setState('active');
+    await engine.advanceTimeMs(45_000);
+
+    const maxSocketCount = engine.getSession().state === 'waiting' ? 2 : 0;
+    expect(engine.countResources().socketCount).toBeLessThanOrEqual(maxSocketCount);
+  }));
+
 test('after any event order Disconnect releases everything', () =>
   checkEventOrders(async (engine) => {
     engine.controller.disconnect();
