@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getCustomName } from '@/features/hosts/host-name';
 import { formatAddress } from '@/services/socket-address';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme/tokens';
@@ -31,7 +32,6 @@ export function PlayerScreen(): ReactElement | null {
   }, [navigation, state]);
 
   if (!target) return null;
-  const address = formatAddress(target);
 
   return (
     <ScreenLayout
@@ -39,7 +39,7 @@ export function PlayerScreen(): ReactElement | null {
       header={
         <StackHeader
           title={target.name}
-          subtitle={target.name === address ? undefined : address}
+          subtitle={getCustomName(target) ? formatAddress(target) : undefined}
           backIcon="chevron-down"
         />
       }

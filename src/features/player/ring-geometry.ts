@@ -5,7 +5,6 @@ export type Channel = 'L' | 'R';
 export const CHANNELS: Channel[] = ['L', 'R'];
 
 export const RING_SIZE = 340;
-export const RING_VIEW_BOX = `0 0 ${RING_SIZE} ${RING_SIZE}`;
 export const DISC_RADIUS = 114;
 export const SEGMENT_OUTER_RADIUS = 144;
 export const SEGMENT_STEP_DEG = 4.5;

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useId } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   createAnimatedComponent,
   type DerivedValue,
@@ -10,7 +9,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { G, Path, Svg } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { useAppSelector } from '@/store/hooks';
@@ -23,11 +22,11 @@ import {
   CHANNELS,
   getRingPoint,
   getSegmentAngleDeg,
-  RING_VIEW_BOX,
   SEGMENT_OUTER_RADIUS,
   SEGMENT_PATHS,
   SEGMENT_STROKE,
 } from '../ring-geometry';
+import { RingLayer } from './RingLayer';
 
 const AnimatedPath = createAnimatedComponent(Path);
 
@@ -92,17 +91,11 @@ function ChannelArc({
 export function LevelMeter({ size }: { size: number }): ReactElement {
   const gradientId = useId();
   return (
-    <Svg
-      aria-hidden
-      width={size}
-      height={size}
-      viewBox={RING_VIEW_BOX}
-      style={StyleSheet.absoluteFill}
-    >
+    <RingLayer size={size}>
       <LevelGradient id={gradientId} bottomY={GRADIENT_BOTTOM_Y} topY={GRADIENT_TOP_Y} />
       {CHANNELS.map((channel) => (
         <ChannelArc key={channel} channel={channel} gradientUrl={`url(#${gradientId})`} />
       ))}
-    </Svg>
+    </RingLayer>
   );
 }

@@ -8,35 +8,26 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { G, Path, Svg } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
-import { useAppSelector } from '@/store/hooks';
 import { type ColorName, colors } from '@/theme/tokens';
 
-import { RING_VIEW_BOX, SEGMENT_PATHS, SEGMENT_STEP_DEG, SEGMENT_STROKE } from '../ring-geometry';
+import { SEGMENT_PATHS, SEGMENT_STEP_DEG, SEGMENT_STROKE } from '../ring-geometry';
+import { RingLayer } from './RingLayer';
 
 const REVOLUTION_MS = 1600;
 const SWEEP_PATHS = SEGMENT_PATHS.L.slice(12, 30);
 
 /** A trail of segments that circles the ring. Reanimated stops it under Reduce Motion. */
-export function RingSweep({
-  size,
-  color,
-}: {
-  size: number;
-  color: ColorName;
-}): ReactElement | null {
-  const isInterrupted = useAppSelector(({ session }) => session.isInterrupted);
+export function RingSweep({ size, color }: { size: number; color: ColorName }): ReactElement {
   const angleDeg = useSharedValue(0);
 
   useEffect(() => {
-    if (isInterrupted) return;
-    angleDeg.set(0);
     angleDeg.set(
       withRepeat(withTiming(360, { duration: REVOLUTION_MS, easing: Easing.linear }), -1),
     );
     return () => cancelAnimation(angleDeg);
-  }, [angleDeg, isInterrupted]);
+  }, [angleDeg]);
 
   // Rotating by whole steps keeps the trail aligned with the ring's segments.
   const rotationStyle = useAnimatedStyle(() => ({
@@ -45,16 +36,15 @@ export function RingSweep({
     ],
   }));
 
-  if (isInterrupted) return null;
   return (
     <Animated.View testID="ring-sweep" style={[StyleSheet.absoluteFill, rotationStyle]}>
-      <Svg aria-hidden width={size} height={size} viewBox={RING_VIEW_BOX}>
+      <RingLayer size={size}>
         <G stroke={colors[color]} {...SEGMENT_STROKE}>
           {SWEEP_PATHS.map((path, index) => (
             <Path key={path} d={path} strokeOpacity={(index + 1) / SWEEP_PATHS.length} />
           ))}
         </G>
-      </Svg>
+      </RingLayer>
     </Animated.View>
   );
 }

@@ -1,16 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Path, Svg } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
+import { useAppSelector } from '@/store/hooks';
 import { colors } from '@/theme/tokens';
 
-import {
-  DISC_RADIUS,
-  RING_SIZE,
-  RING_VIEW_BOX,
-  SEGMENT_PATHS,
-  SEGMENT_STROKE,
-} from '../ring-geometry';
+import { DISC_RADIUS, RING_SIZE, SEGMENT_PATHS, SEGMENT_STROKE } from '../ring-geometry';
+import { RingLayer } from './RingLayer';
 import { isConnectedState, isConnectingState, type SessionState } from '../session-slice';
 import { STATE_APPEARANCES } from '../state-appearances';
 import { LevelMeter } from './LevelMeter';
@@ -23,6 +19,7 @@ const TRACK_PATH = [...SEGMENT_PATHS.L, ...SEGMENT_PATHS.R].join('');
 /** The ring around the state label. It takes the height that the rest of Player leaves free. */
 export function StateRing({ state }: { state: SessionState }): ReactElement {
   const [size, setSize] = useState(RING_SIZE);
+  const isInterrupted = useAppSelector(({ session }) => session.isInterrupted);
   const isFailed = state === 'failed';
   const scale = size / RING_SIZE;
   return (
@@ -31,13 +28,7 @@ export function StateRing({ state }: { state: SessionState }): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => setSize(Math.min(layout.width, layout.height))}
     >
       <View style={[styles.ring, { width: size, height: size }]}>
-        <Svg
-          aria-hidden
-          width={size}
-          height={size}
-          viewBox={RING_VIEW_BOX}
-          style={StyleSheet.absoluteFill}
-        >
+        <RingLayer size={size}>
           <Circle
             cx={RING_SIZE / 2}
             cy={RING_SIZE / 2}
@@ -53,9 +44,9 @@ export function StateRing({ state }: { state: SessionState }): ReactElement {
             {...SEGMENT_STROKE}
           />
           {isConnectedState(state) && <MeterScaleLabels scale={scale} />}
-        </Svg>
+        </RingLayer>
         {isConnectedState(state) && <LevelMeter size={size} />}
-        {isConnectingState(state) && (
+        {isConnectingState(state) && !isInterrupted && (
           <RingSweep size={size} color={STATE_APPEARANCES[state].color} />
         )}
         <StateLabel state={state} scale={scale} />

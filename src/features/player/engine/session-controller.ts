@@ -1,5 +1,6 @@
 import { type ConnectionTarget, hostConnected } from '@/features/hosts/hosts-slice';
 import type { AudioSinkEvent } from '@/services/audio-sink';
+import type { CancelTimer } from '@/services/scheduler';
 import type { EngineServices } from '@/services/services';
 import type { AppStore } from '@/store/store';
 
@@ -22,7 +23,7 @@ import { Connection } from './connection';
  */
 export class SessionController {
   private connection: Connection | null = null;
-  private cancelBackoff: (() => void) | null = null;
+  private cancelBackoff: CancelTimer | null = null;
   /** Incremented when an attempt is cancelled, so that code after an `await` can detect that. */
   private attemptId = 0;
   /** A status check of this session has succeeded. */
